@@ -1,0 +1,31 @@
+"""The development server: the production app with a fake receipt verifier and CORS."""
+
+import sys
+
+import uvicorn
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.config import DevSettings
+from dev.database import DatabaseSetupError, create_migrated_database
+from dev.fake_receipt_verifier import FakeReceiptVerifier
+from sidelight.app import create_app
+from sidelight.config import Settings
+
+
+def create_dev_app(settings: Settings) -> FastAPI:
+    app = create_app(settings, receipt_verifiers=[FakeReceiptVerifier()])
+    # The browser preview is served from another origin.
+    app.add_middleware(
+        CORSMiddleware, allow_origins=["*"], allow_methods=["GET", "POST"], allow_headers=["*"]
+    )
+    return app
+
+
+def run_dev_server() -> None:
+    settings = DevSettings()
+    try:
+        create_migrated_database(settings.database_url)
+    except DatabaseSetupError as error:
+        sys.exit(str(error))
+    uvicorn.run(create_dev_app(settings), host=settings.host, port=settings.port)

@@ -1,0 +1,40 @@
+"""The SQLAlchemy engine and the declarative base of all models."""
+
+from typing import Annotated
+
+from fastapi import Depends, Request
+from pydantic import MySQLDsn
+from sqlalchemy import Engine, MetaData, create_engine, make_url
+from sqlalchemy.orm import DeclarativeBase
+
+CONNECT_TIMEOUT_SECONDS = 3
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(column_0_N_label)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+
+
+def create_database_engine(database_url: MySQLDsn) -> Engine:
+    """Create a PyMySQL engine. It opens no connection until its first use."""
+    return create_engine(
+        make_url(str(database_url)).set(drivername="mysql+pymysql"),
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        hide_parameters=True,
+        pool_pre_ping=True,
+    )
+
+
+async def get_engine(request: Request) -> Engine:
+    engine: Engine = request.app.state.engine
+    return engine
+
+
+EngineDependency = Annotated[Engine, Depends(get_engine)]

@@ -1,0 +1,35 @@
+"""Liveness and readiness routes."""
+
+from typing import Literal
+
+from fastapi import APIRouter
+from sqlalchemy import select
+from sqlalchemy.exc import DBAPIError
+
+from sidelight.database import EngineDependency
+from sidelight.errors import ServiceUnavailableError, describe_errors
+from sidelight.geocoding.router import NO_GAZETTEER_MESSAGE
+from sidelight.schemas import CamelCaseModel
+
+router = APIRouter(tags=["health"])
+
+
+class HealthResponse(CamelCaseModel):
+    status: Literal["ok"]
+
+
+@router.get("/health")
+async def get_health() -> HealthResponse:
+    """Report that the process is alive, without a database query."""
+    return HealthResponse(status="ok")
+
+
+@router.get("/ready", responses=describe_errors(429, 503))
+def get_readiness(engine: EngineDependency) -> HealthResponse:
+    """Report that the database is reachable and a gazetteer is loaded."""
+    try:
+        with engine.connect() as connection:
+            connection.execute(select(1))
+    except DBAPIError as error:
+        raise ServiceUnavailableError("The database is unreachable.") from error
+    raise ServiceUnavailableError(NO_GAZETTEER_MESSAGE)

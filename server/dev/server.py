@@ -11,6 +11,7 @@ from dev.database import DatabaseSetupError, create_migrated_database
 from dev.fake_receipt_verifier import FakeReceiptVerifier
 from sidelight.app import create_app
 from sidelight.config import Settings
+from sidelight.logs import configure_logging
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
@@ -23,6 +24,7 @@ def create_dev_app(settings: Settings) -> FastAPI:
 
 
 def run_dev_server() -> None:
+    configure_logging()
     settings = DevSettings()
     try:
         create_migrated_database(settings.database_url)

@@ -1,6 +1,6 @@
 """Settings, read from environment variables of the same names in upper case."""
 
-from pydantic import HttpUrl, MySQLDsn, PositiveInt
+from pydantic import FilePath, HttpUrl, MySQLDsn, PositiveInt
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -11,3 +11,8 @@ class Settings(BaseSettings):
     database_url: MySQLDsn
     open_data_url: HttpUrl = HttpUrl("https://data.cityofnewyork.us")
     rate_limit_per_minute: PositiveInt = 300
+
+    app_bundle_id: str = "nyc.sidelight.app"
+    apple_root_certificate_path: FilePath | None = None
+    google_service_account_path: FilePath | None = None
+    google_play_api_url: HttpUrl = HttpUrl("https://androidpublisher.googleapis.com")

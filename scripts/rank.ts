@@ -1,5 +1,5 @@
-import { isValidDate } from '@/lib/permits/rowParser';
 import { rankWeek } from '@/lib/ranking/rankWeek';
+import { isValidDate } from '@/lib/time/isValidDate';
 import { getEpochMs } from '@/lib/time/newYorkTime';
 
 import { readPortalExport } from './portalExport';

@@ -12,7 +12,7 @@ import type { IsoDate } from '@/lib/time/isoDate';
  * The stored form of a list of assignments. A day repeats most of its values, so each distinct
  * event, location, time and score is stored once and a row holds indexes into those tables.
  */
-export const encodedListSchema = z.object({
+const encodedListSchema = z.object({
   events: z.array(
     z.tuple([z.string(), z.enum(CATEGORIES), z.string(), z.string(), z.nullable(z.string())]),
   ),
@@ -91,11 +91,7 @@ export function encodeAssignments(assignments: Assignment[]): EncodedList {
 }
 
 /** Throws a RangeError when an index is outside its table. */
-export function decodeAssignments(
-  list: EncodedList,
-  date: IsoDate,
-  isRoutine: boolean,
-): Assignment[] {
+function decodeAssignments(list: EncodedList, date: IsoDate, isRoutine: boolean): Assignment[] {
   const times = list.times.map(([startMinute, minuteCount]) => ({
     startMs: startMinute * MINUTE_MS,
     endMs: minuteCount === null ? null : (startMinute + minuteCount) * MINUTE_MS,
@@ -149,4 +145,12 @@ export function decodeAssignments(
     }));
   }
   return assignments;
+}
+
+/** Validates and decodes the output of `encodeAssignments`. */
+export function createListSchema(date: IsoDate, isRoutine: boolean): z.ZodMiniType<Assignment[]> {
+  return z.pipe(
+    encodedListSchema,
+    z.transform((list) => decodeAssignments(list, date, isRoutine)),
+  );
 }

@@ -1,13 +1,13 @@
 import * as z from 'zod/mini';
 
 import type { Assignment } from '@/lib/permits/assignment';
-import type { RankedDay } from '@/lib/ranking/dayRanker';
-import { EMPTY_NAME_HISTORY, type NameHistory } from '@/lib/scoring/nameHistory';
+import type { RankedDay } from '@/lib/ranking/rankDay';
 import type { IsoDate } from '@/lib/time/isoDate';
 import type { KeyValueStore } from '@/services/keyValueStore/keyValueStore';
 import type { Observable } from '@/utils/observable';
 
-import { decodeAssignments, encodeAssignments, encodedListSchema } from './assignmentCodec';
+import { createListSchema, encodeAssignments } from './assignmentCodec';
+import { createNameHistoryStorage, type NameHistoryStorage } from './nameHistoryStorage';
 import { STORAGE_KEYS } from './storageKeys';
 import { createStoredValue, readJson } from './storedValue';
 
@@ -22,6 +22,8 @@ export type PermitManifest = {
   fetchedAtMs: number;
   skippedRowCount: number;
   days: Partial<Record<IsoDate, DaySummary>>;
+  /** Set once a stored list fails validation and reads as empty. The cache is then stale. */
+  hasCorruptList?: boolean;
 };
 
 /** A new generation of the cache. Readers see none of it before `commit`. */
@@ -31,14 +33,13 @@ export type WeekWriter = {
 };
 
 export type PermitStorage = {
-  /** Null before the first refresh. Changes once for each refresh. */
+  /** Null before the first refresh. Changes once for each refresh, and on a corrupt list. */
   manifest: Observable<PermitManifest | null>;
   /** In display order. Decoded at the first read; the same array until the manifest changes. */
   readListed: (date: IsoDate) => Assignment[];
   readRoutine: (date: IsoDate) => Assignment[];
   beginWeek: () => WeekWriter;
-  readNameHistory: () => NameHistory;
-  writeNameHistory: (history: NameHistory) => void;
+  nameHistory: NameHistoryStorage;
 };
 
 type ListKind = keyof RankedDay;
@@ -47,15 +48,11 @@ const manifestSchema = z.object({
   generation: z.int(),
   fetchedAtMs: z.number(),
   skippedRowCount: z.int(),
+  hasCorruptList: z.optional(z.boolean()),
   days: z.record(
     z.string(),
     z.object({ listedCount: z.int(), routineCount: z.int(), topScore: z.nullable(z.int()) }),
   ),
-});
-
-const nameHistorySchema = z.object({
-  pastRuns: z.array(z.tuple([z.string(), z.number(), z.number()])),
-  upcomingStarts: z.array(z.tuple([z.string(), z.number()])),
 });
 
 const NO_ASSIGNMENTS: Assignment[] = [];
@@ -76,17 +73,24 @@ export function createPermitStorage(store: KeyValueStore): PermitStorage {
   });
   const listByKey = new Map<string, Assignment[]>();
 
+  function markCorrupt(generation: number): void {
+    const current = manifest.read();
+    if (current?.generation !== generation || current.hasCorruptList) return;
+    manifest.write({ ...current, hasCorruptList: true });
+  }
+
   function readList(date: IsoDate, kind: ListKind): Assignment[] {
     const current = manifest.read();
     if (!current?.days[date]) return NO_ASSIGNMENTS;
     const key = getListKey(current.generation, date, kind);
     let assignments = listByKey.get(key);
     if (!assignments) {
-      const schema = z.pipe(
-        encodedListSchema,
-        z.transform((list) => decodeAssignments(list, date, kind === 'routine')),
-      );
-      assignments = readJson(store, key, schema) ?? NO_ASSIGNMENTS;
+      assignments = readJson(store, key, createListSchema(date, kind === 'routine'));
+      if (!assignments) {
+        assignments = NO_ASSIGNMENTS;
+        // Lists are read while rendering, when subscribers must not be notified.
+        queueMicrotask(() => markCorrupt(current.generation));
+      }
       listByKey.set(key, assignments);
     }
     return assignments;
@@ -133,8 +137,6 @@ export function createPermitStorage(store: KeyValueStore): PermitStorage {
     readListed: (date) => readList(date, 'listed'),
     readRoutine: (date) => readList(date, 'routine'),
     beginWeek,
-    readNameHistory: () =>
-      readJson(store, STORAGE_KEYS.nameHistory, nameHistorySchema) ?? EMPTY_NAME_HISTORY,
-    writeNameHistory: (history) => store.set(STORAGE_KEYS.nameHistory, JSON.stringify(history)),
+    nameHistory: createNameHistoryStorage(store),
   };
 }

@@ -1,6 +1,5 @@
-import type { Permit } from '@/lib/permits/permit';
-import { createRowParser } from '@/lib/permits/rowParser';
-import { createDayRanker } from '@/lib/ranking/dayRanker';
+import { createRowEditor, type EditedPermit } from '@/lib/ranking/editedPermit';
+import { rankDay } from '@/lib/ranking/rankDay';
 import { buildRarityIndex } from '@/lib/scoring/nameHistory';
 import { listWeekDates } from '@/lib/time/isoDate';
 import { getIsoDate } from '@/lib/time/newYorkTime';
@@ -14,15 +13,16 @@ type RefreshContext = {
   storage: { permits: PermitStorage };
 };
 
-const BATCH_ROW_COUNT = 1_000;
+/** The rows that one turn of the event loop processes. */
+const BATCH_ROW_COUNT = 250;
 
-async function parseRows(rows: unknown[]): Promise<Permit[]> {
-  const parseRow = createRowParser();
-  const permits: Permit[] = [];
-  for (const [index, row] of rows.entries()) {
-    if (index > 0 && index % BATCH_ROW_COUNT === 0) await yieldToEventLoop();
-    const permit = parseRow(row);
-    if (permit) permits.push(permit);
+async function editRows(rows: unknown[]): Promise<EditedPermit[]> {
+  const editRow = createRowEditor();
+  const permits: EditedPermit[] = [];
+  for (let offset = 0; offset < rows.length; offset += BATCH_ROW_COUNT) {
+    if (offset > 0) await yieldToEventLoop();
+    const batch = rows.slice(offset, offset + BATCH_ROW_COUNT);
+    permits.push(...batch.map(editRow).filter((edited) => edited !== null));
   }
   return permits;
 }
@@ -32,18 +32,33 @@ export async function refreshPermits({ services, storage }: RefreshContext): Pro
   const nowMs = services.clock.getNowMs();
   const today = getIsoDate(nowMs);
   const rows = await services.permitFetcher.fetchRows(today);
-  const permits = await parseRows(rows);
+  const permits = await editRows(rows);
   // The city has permits in every week, so an empty one is a portal fault.
-  if (permits.length === 0)
+  if (permits.length === 0) {
     throw new Error(`None of the ${rows.length} portal rows is a valid permit`);
+  }
+  const yieldIfLarge = async (): Promise<void> => {
+    if (rows.length > BATCH_ROW_COUNT) await yieldToEventLoop();
+  };
 
-  const rarityIndex = buildRarityIndex(storage.permits.readNameHistory(), permits, today);
-  const rankDay = createDayRanker(permits, rarityIndex, nowMs);
+  await yieldIfLarge();
+  const history = storage.permits.nameHistory.read();
+  await yieldIfLarge();
+  const rarityIndex = buildRarityIndex(
+    history,
+    permits.map(({ permit }) => permit),
+    today,
+  );
+
   const writer = storage.permits.beginWeek();
   for (const date of listWeekDates(today)) {
-    if (permits.length > BATCH_ROW_COUNT) await yieldToEventLoop();
-    writer.writeDay(date, rankDay(date));
+    await yieldIfLarge();
+    const day = rankDay({ permits, rarityIndex, nowMs }, date);
+    await yieldIfLarge();
+    writer.writeDay(date, day);
   }
-  storage.permits.writeNameHistory(rarityIndex.nextHistory);
+
+  await yieldIfLarge();
+  storage.permits.nameHistory.write(rarityIndex.nextHistory);
   writer.commit({ fetchedAtMs: nowMs, skippedRowCount: rows.length - permits.length });
 }

@@ -18,6 +18,4 @@ export type Permit = EventTimes & {
   borough: Borough;
   facilityIds: string[];
   startDate: IsoDate;
-  /** Equals `startDate` when the end is unknown. */
-  endDate: IsoDate;
 };

@@ -1,5 +1,6 @@
 import { buildMatchKey, collapseWhitespace } from '@/lib/text/normalizeText';
-import { addDays, type IsoDate } from '@/lib/time/isoDate';
+import type { IsoDate } from '@/lib/time/isoDate';
+import { isValidDate } from '@/lib/time/isValidDate';
 import { getEpochMs } from '@/lib/time/newYorkTime';
 import { memoize } from '@/utils/memoize';
 
@@ -29,10 +30,6 @@ function readString(value: unknown): string {
 function parseText(value: unknown): PermitText {
   const text = collapseWhitespace(readString(value));
   return { text, key: buildMatchKey(text) };
-}
-
-export function isValidDate(date: string): boolean {
-  return !Number.isNaN(Date.parse(date)) && addDays(date, 0) === date;
 }
 
 function parseTimestamp(value: unknown): Timestamp | null {
@@ -78,7 +75,6 @@ export function createRowParser(): (row: unknown) => Permit | null {
       startMs: start.epochMs,
       endMs: hasEnd ? end.epochMs : null,
       startDate: start.date,
-      endDate: hasEnd ? end.date : start.date,
     };
   };
 }

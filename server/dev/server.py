@@ -1,4 +1,4 @@
-"""The development server: the production app with a fake receipt verifier and CORS."""
+"""The development server: the production app with sample data, fake receipts and CORS."""
 
 import sys
 
@@ -9,8 +9,10 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.config import DevSettings
 from dev.database import DatabaseSetupError, create_migrated_database
 from dev.fake_receipt_verifier import FakeReceiptVerifier
+from dev.sample_gazetteer import import_sample_gazetteer
 from sidelight.app import create_app
 from sidelight.config import Settings
+from sidelight.database import create_database_engine
 from sidelight.logs import configure_logging
 
 
@@ -30,4 +32,7 @@ def run_dev_server() -> None:
         create_migrated_database(settings.database_url)
     except DatabaseSetupError as error:
         sys.exit(str(error))
+    engine = create_database_engine(settings.database_url)
+    import_sample_gazetteer(engine)
+    engine.dispose()
     uvicorn.run(create_dev_app(settings), host=settings.host, port=settings.port)

@@ -3,12 +3,13 @@
 from alembic import context
 
 from sidelight.config import Settings
-from sidelight.database import Base, create_database_engine
+from sidelight.database import create_database_engine
+from sidelight.gazetteer.models import GazetteerImport
 
 database_url = context.config.attributes.get("database_url") or Settings().database_url
 engine = create_database_engine(database_url)
 with engine.connect() as connection:
-    context.configure(connection=connection, target_metadata=Base.metadata)
+    context.configure(connection=connection, target_metadata=GazetteerImport.metadata)
     with context.begin_transaction():
         context.run_migrations()
 engine.dispose()

@@ -11,6 +11,7 @@ from sidelight.config import Settings
 from sidelight.database import create_database_engine
 from sidelight.entitlement.service import ReceiptVerifier
 from sidelight.errors import add_exception_handlers
+from sidelight.geocoding.provider import GeocoderProvider
 from sidelight.middleware.body_limit import BodyLimitMiddleware
 from sidelight.middleware.no_store import NoStoreMiddleware
 from sidelight.middleware.rate_limit import RateLimitMiddleware
@@ -21,7 +22,9 @@ def create_app(settings: Settings, receipt_verifiers: Sequence[ReceiptVerifier])
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         app.state.engine = create_database_engine(settings.database_url)
-        yield
+        app.state.geocoder_provider = GeocoderProvider(app.state.engine)
+        async with app.state.geocoder_provider.poll_gazetteer():
+            yield
         app.state.engine.dispose()
 
     app = FastAPI(

@@ -8,7 +8,7 @@ from sqlalchemy.exc import DBAPIError
 
 from sidelight.database import EngineDependency
 from sidelight.errors import ServiceUnavailableError, describe_errors
-from sidelight.geocoding.router import NO_GAZETTEER_MESSAGE
+from sidelight.geocoding.provider import GeocoderProviderDependency
 from sidelight.schemas import CamelCaseModel
 
 router = APIRouter(tags=["health"])
@@ -25,11 +25,12 @@ async def get_health() -> HealthResponse:
 
 
 @router.get("/ready", responses=describe_errors(429, 503))
-def get_readiness(engine: EngineDependency) -> HealthResponse:
+def get_readiness(engine: EngineDependency, provider: GeocoderProviderDependency) -> HealthResponse:
     """Report that the database is reachable and a gazetteer is loaded."""
     try:
         with engine.connect() as connection:
             connection.execute(select(1))
     except DBAPIError as error:
         raise ServiceUnavailableError("The database is unreachable.") from error
-    raise ServiceUnavailableError(NO_GAZETTEER_MESSAGE)
+    provider.get_geocoder()
+    return HealthResponse(status="ok")

@@ -11,6 +11,7 @@ from dev.database import (
     replace_database_name,
 )
 from dev.fake_receipt_verifier import FakeReceiptVerifier
+from dev.sample_gazetteer import import_sample_gazetteer
 from sidelight.app import create_app
 from sidelight.config import Settings
 from sidelight.database import Base, create_database_engine
@@ -42,6 +43,14 @@ def engine(database_url):
 @pytest.fixture
 def settings(database_url):
     return Settings(database_url=database_url)
+
+
+@pytest.fixture
+def sample_client(engine, settings):
+    """A client of a server that has loaded the sample gazetteer."""
+    import_sample_gazetteer(engine)
+    with TestClient(create_app(settings, [FakeReceiptVerifier()])) as client:
+        yield client
 
 
 @pytest.fixture

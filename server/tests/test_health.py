@@ -31,3 +31,9 @@ def test_ready_reports_missing_gazetteer(client):
 
     assert response.status_code == 503
     assert "gazetteer" in response.json()["message"]
+
+
+def test_ready_succeeds_with_gazetteer(sample_client):
+    response = sample_client.get("/ready")
+
+    assert (response.status_code, response.json()) == (200, {"status": "ok"})

@@ -4,40 +4,52 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from sidelight.errors import ServiceUnavailableError, describe_errors
+from sidelight.boroughs import Borough
+from sidelight.errors import NotFoundError, describe_errors
+from sidelight.geocoding.provider import GeocoderProviderDependency
 from sidelight.geocoding.schemas import (
     MAX_TEXT_LENGTH,
     AddressRequest,
     AddressResponse,
     BatchGeocodeRequest,
     BatchGeocodeResponse,
-    Borough,
     GeocodeResult,
 )
-
-NO_GAZETTEER_MESSAGE = "No gazetteer has been imported."
 
 router = APIRouter(
     prefix="/v1/geocode", tags=["geocoding"], responses=describe_errors(422, 429, 503)
 )
 
 
+# One text takes less time than a switch to the thread pool, so this route is async.
 @router.get("", responses=describe_errors(404))
-def geocode_location(
-    text: Annotated[str, Query(max_length=MAX_TEXT_LENGTH)],  # noqa: ARG001
-    borough: Borough,  # noqa: ARG001
+async def geocode_location(
+    text: Annotated[str, Query(max_length=MAX_TEXT_LENGTH)],
+    borough: Borough,
+    provider: GeocoderProviderDependency,
 ) -> GeocodeResult:
     """Resolve a permit's location text, or a street address, within a borough."""
-    raise ServiceUnavailableError(NO_GAZETTEER_MESSAGE)
+    result = provider.get_geocoder().geocode_text(text, borough)
+    if result is None:
+        raise NotFoundError("The text matches no single location in the borough.")
+    return result
 
 
 @router.post("/batch", responses=describe_errors(413))
-def geocode_batch(body: BatchGeocodeRequest) -> BatchGeocodeResponse:  # noqa: ARG001
+def geocode_batch(
+    body: BatchGeocodeRequest, provider: GeocoderProviderDependency
+) -> BatchGeocodeResponse:
     """Resolve the location texts of several permits."""
-    raise ServiceUnavailableError(NO_GAZETTEER_MESSAGE)
+    geocoder = provider.get_geocoder()
+    return BatchGeocodeResponse(
+        results=[
+            geocoder.geocode_text(query.text, query.borough, query.facility_ids)
+            for query in body.queries
+        ]
+    )
 
 
 @router.post("/address", responses=describe_errors(413))
-def geocode_address(body: AddressRequest) -> AddressResponse:  # noqa: ARG001
+def geocode_address(body: AddressRequest, provider: GeocoderProviderDependency) -> AddressResponse:
     """List the locations in any borough that match a typed address."""
-    raise ServiceUnavailableError(NO_GAZETTEER_MESSAGE)
+    return AddressResponse(candidates=provider.get_geocoder().find_candidates(body.text))

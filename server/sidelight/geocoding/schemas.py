@@ -5,20 +5,13 @@ from typing import Annotated
 
 from pydantic import Field
 
+from sidelight.boroughs import Borough
 from sidelight.schemas import CamelCaseModel
 
 MAX_TEXT_LENGTH = 4000
 MAX_BATCH_SIZE = 500
 
 LocationText = Annotated[str, Field(max_length=MAX_TEXT_LENGTH)]
-
-
-class Borough(StrEnum):
-    MANHATTAN = "Manhattan"
-    BROOKLYN = "Brooklyn"
-    QUEENS = "Queens"
-    BRONX = "Bronx"
-    STATEN_ISLAND = "StatenIsland"
 
 
 class Precision(StrEnum):

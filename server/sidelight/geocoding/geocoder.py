@@ -1,0 +1,95 @@
+"""The geocoder: parses a text and passes each reading to the resolver of its type."""
+
+from collections.abc import Iterable, Sequence
+from itertools import product
+
+from sidelight.boroughs import Borough
+from sidelight.gazetteer.records import SegmentRecord, SiteRecord
+from sidelight.geocoding.address_parser import parse_typed_address
+from sidelight.geocoding.locations import Address, Intersection, Route, Site
+from sidelight.geocoding.network import StreetNetwork
+from sidelight.geocoding.parser import parse_locations
+from sidelight.geocoding.resolvers.address import resolve_address
+from sidelight.geocoding.resolvers.intersection import resolve_intersection
+from sidelight.geocoding.resolvers.match import Match
+from sidelight.geocoding.resolvers.route import resolve_route
+from sidelight.geocoding.resolvers.site import resolve_site
+from sidelight.geocoding.results import create_candidate, create_result
+from sidelight.geocoding.schemas import AddressCandidate, GeocodeResult
+from sidelight.geocoding.site_index import SiteIndex
+from sidelight.geocoding.street_index import StreetIndex
+
+MAX_CANDIDATE_COUNT = 10
+
+
+class Geocoder:
+    """An immutable in-memory index of one gazetteer, safe to share between threads."""
+
+    def __init__(self, segments: Iterable[SegmentRecord], sites: Iterable[SiteRecord]) -> None:
+        self._network = StreetNetwork(segments)
+        border_streets = self._network.find_border_streets()
+        self._street_indexes = {
+            borough: StreetIndex(borough, streets.values(), border_streets[borough])
+            for borough, streets in self._network.streets.items()
+        }
+        self._site_index = SiteIndex(sites)
+
+    def geocode_text(
+        self, text: str, borough: Borough, facility_ids: Sequence[str] = ()
+    ) -> GeocodeResult | None:
+        """Return the first reading of `text` that has exactly one location."""
+        # Only a permit has a colon, and a facility's name may end like an address: "Lawn #2".
+        if ":" not in text:
+            typed_address = parse_typed_address(text)
+            if borough not in typed_address.boroughs:
+                return None
+            text = typed_address.text
+        for location in parse_locations(text):
+            if isinstance(location, Route):
+                if result := resolve_route(location, borough, self._network, self._street_indexes):
+                    return result
+                continue
+            matches = self._find_matches(location, borough, facility_ids, allow_typos=True)
+            if len(matches) == 1:
+                return create_result(matches[0].point, matches[0].precision)
+        return None
+
+    def find_candidates(self, text: str) -> list[AddressCandidate]:
+        """Return the locations of the first reading of `text` that has any, in all boroughs."""
+        typed_address = parse_typed_address(text)
+        locations = parse_locations(typed_address.text)
+        for allow_typos, location in product((False, True), locations):
+            if isinstance(location, Route):
+                continue
+            matches = [
+                (borough, match)
+                for borough in typed_address.boroughs
+                for match in self._find_matches(location, borough, allow_typos=allow_typos)
+            ]
+            if matches:
+                zip_code = typed_address.zip_code
+                zip_matches = [
+                    each for each in matches if zip_code and each[1].zip_code == zip_code
+                ]
+                return [
+                    create_candidate(*each)
+                    for each in (zip_matches or matches)[:MAX_CANDIDATE_COUNT]
+                ]
+        return []
+
+    def _find_matches(
+        self,
+        location: Address | Intersection | Site,
+        borough: Borough,
+        facility_ids: Sequence[str] = (),
+        *,
+        allow_typos: bool,
+    ) -> list[Match]:
+        street_index = self._street_indexes[borough]
+        match location:
+            case Address():
+                return resolve_address(location, borough, street_index, allow_typos=allow_typos)
+            case Intersection():
+                return resolve_intersection(location, self._network, street_index)
+            case Site():
+                return resolve_site(location, borough, facility_ids, self._site_index, street_index)

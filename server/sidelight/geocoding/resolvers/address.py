@@ -1,0 +1,105 @@
+"""Resolves a house number by interpolation within the centerline's address ranges."""
+
+from collections.abc import Iterator
+
+from sidelight.boroughs import Borough
+from sidelight.gazetteer.records import encode_hyphenated_house_number
+from sidelight.geocoding.display import format_street_name
+from sidelight.geocoding.locations import Address
+from sidelight.geocoding.network import AddressRange, Street
+from sidelight.geocoding.normalize import STREET_TYPES, Tokens
+from sidelight.geocoding.resolvers.match import Match
+from sidelight.geocoding.schemas import Precision
+from sidelight.geocoding.street_index import MAX_NAME_TOKEN_COUNT, StreetIndex, Streets
+from sidelight.geometry import Point, compute_distance_m, interpolate_point, unpack_polyline
+
+# A corner building's number may lie just outside the range of its block.
+MAX_HOUSE_NUMBER_GAP = 20
+# Ranges of one number closer than this are the roadways of a divided street.
+SAME_ADDRESS_RADIUS_M = 300
+MIN_SIMILARITY = 85
+
+
+def list_house_numbers(text: str, borough: Borough) -> list[tuple[int, str]]:
+    """Return the numbers that `text` may mean, each with its display form, likeliest first."""
+    first, _, second = text.partition("-")
+    plain = (int(first), first)
+    if second:
+        hyphenated = (encode_hyphenated_house_number(int(first), int(second)), text)
+        # Outside Queens, "12-14" is usually a building with two numbers.
+        return [hyphenated, (int(first + second), text) if borough is Borough.QUEENS else plain]
+    if borough is Borough.QUEENS and len(first) > 2:
+        block, house = first[:-2], first[-2:]
+        return [(encode_hyphenated_house_number(int(block), int(house)), f"{block}-{house}"), plain]
+    return [plain]
+
+
+def remove_trailing_words(text: Tokens, index: StreetIndex) -> Tokens:
+    """Return the longest prefix of `text` that is a complete street name, else `text` itself."""
+    for count in range(min(len(text), MAX_NAME_TOKEN_COUNT), 0, -1):
+        name = text[:count]
+        if index.is_complete_name(name) or (name == text and index.find_partial(name)):
+            # In "Broadway Terrace", the type belongs to the name, even if no such street exists.
+            return text if STREET_TYPES.intersection(text[count : count + 1]) else name
+    return text
+
+
+def iterate_streets(name: Tokens, index: StreetIndex, *, allow_typos: bool) -> Iterator[Streets]:
+    if exact := index.find_exact(name):
+        yield exact
+        yield index.find_renamed(exact)
+    elif partial := index.find_partial(name):
+        yield partial
+    elif allow_typos:
+        yield index.find_similar(name, MIN_SIMILARITY)
+
+
+def find_ranges(streets: Streets, number: int, max_gap: int) -> list[tuple[Street, AddressRange]]:
+    """Return the ranges within `max_gap` of `number`, nearest first, its own side first."""
+    candidates = [
+        (street, each)
+        for street in streets
+        for each in street.address_ranges
+        if each.first_number - max_gap <= number <= each.last_number + max_gap
+    ]
+    return sorted(
+        candidates,
+        key=lambda pair: (
+            max(pair[1].first_number - number, number - pair[1].last_number, 0),
+            (pair[1].first_number - number) % 2,
+            pair[0].name,
+        ),
+    )
+
+
+def interpolate_number(address_range: AddressRange, number: int) -> Point:
+    # Each number occupies the width of one lot, so that none falls exactly on a corner.
+    fraction = (number - address_range.first_number + 1) / (
+        address_range.last_number - address_range.first_number + 2
+    )
+    return interpolate_point(unpack_polyline(address_range.polyline), min(max(fraction, 0), 1))
+
+
+def create_matches(
+    ranges: list[tuple[Street, AddressRange]], number: int, number_text: str
+) -> list[Match]:
+    matches: list[Match] = []
+    for street, address_range in ranges:
+        point = interpolate_number(address_range, number)
+        if all(compute_distance_m(point, each.point) > SAME_ADDRESS_RADIUS_M for each in matches):
+            label = f"{number_text} {format_street_name(street.name)}"
+            matches.append(Match(point, Precision.ADDRESS, label, address_range.zip_code))
+    return matches
+
+
+def resolve_address(
+    address: Address, borough: Borough, index: StreetIndex, *, allow_typos: bool
+) -> list[Match]:
+    name = remove_trailing_words(address.street, index)
+    numbers = list_house_numbers(address.house_number, borough)
+    for max_gap in (0, MAX_HOUSE_NUMBER_GAP):
+        for streets in iterate_streets(name, index, allow_typos=allow_typos):
+            for number, number_text in numbers:
+                if ranges := find_ranges(streets, number, max_gap):
+                    return create_matches(ranges, number, number_text)
+    return []

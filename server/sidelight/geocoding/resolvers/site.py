@@ -1,0 +1,72 @@
+"""Resolves "Park: Facility" to the facility or, failing that, to the park or plaza."""
+
+from collections.abc import Sequence
+
+from sidelight.boroughs import Borough
+from sidelight.gazetteer.records import SiteRecord, SiteType
+from sidelight.geocoding.locations import Site
+from sidelight.geocoding.resolvers.facility import resolve_facility
+from sidelight.geocoding.resolvers.match import Match
+from sidelight.geocoding.schemas import Precision
+from sidelight.geocoding.site_index import NamedSite, SiteIndex, tokenize_site_name
+from sidelight.geocoding.street_index import StreetIndex
+from sidelight.geometry import cluster_points
+
+PRECISIONS = {
+    SiteType.PARK: Precision.PARK,
+    SiteType.PLAZA: Precision.PLAZA,
+    SiteType.PERMIT_AREA: Precision.FACILITY,
+    SiteType.ATHLETIC_FIELD: Precision.FACILITY,
+}
+# Sites of one name within this distance are parcels of one park.
+SAME_SITE_RADIUS_M = 500
+
+
+def create_matches(records: list[SiteRecord]) -> list[Match]:
+    if len(cluster_points((record.point for record in records), SAME_SITE_RADIUS_M)) == 1:
+        records = records[:1]
+    return [Match(record.point, PRECISIONS[record.type], record.name) for record in records]
+
+
+def find_permitted_sites(name: str, borough: Borough, index: SiteIndex) -> list[NamedSite]:
+    """Look up the name before a colon, which is known to be that of a park or plaza."""
+    return (
+        index.find_sites(name, borough)
+        or index.find_similar_sites(name, borough)
+        # A park on a borough line is booked by either borough.
+        or [
+            site
+            for other in Borough
+            for site in index.find_sites(name, other)
+            if site.record.type is not SiteType.PERMIT_AREA
+        ]
+    )
+
+
+def resolve_site(
+    site: Site,
+    borough: Borough,
+    facility_ids: Sequence[str],
+    index: SiteIndex,
+    street_index: StreetIndex,
+) -> list[Match]:
+    """`facility_ids` belong to the whole text, so an area must also agree with `site` by name."""
+    areas = list(filter(None, map(index.find_area, facility_ids)))
+    facility_name = tokenize_site_name(site.facility_name)
+    for area in areas:
+        if tokenize_site_name(area.record.name) == facility_name:
+            return create_matches([area.record])
+
+    if site.facility_name:
+        sites = find_permitted_sites(site.name, borough, index)
+    else:
+        sites = index.find_sites(site.name, borough)
+    parks = [each.park for each in sites]
+    facilities = (resolve_facility(park, site.facility_name, street_index) for park in parks)
+    return create_matches(
+        list(filter(None, facilities))
+        or [area.record for area in areas if area.park in parks][:1]
+        # Of several parks with one name, permits are for those that have permit areas.
+        or [each.record for each in sites if each.park.areas_by_name]
+        or [each.record for each in sites]
+    )

@@ -1,0 +1,152 @@
+"""Look-up of parks, plazas and their facilities."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+
+from rapidfuzz import fuzz, process
+
+from sidelight.boroughs import Borough
+from sidelight.gazetteer.records import SiteRecord, SiteType
+from sidelight.geocoding.normalize import Tokens, create_key, tokenize_name
+
+MIN_MISSPELLING_SIMILARITY = 92
+MIN_VARIANT_SIMILARITY = 75
+MIN_VARIANT_WORD_COUNT = 2
+FILLER_WORDS = {"THE", "AND", "OF"}
+GENERIC_WORDS = {
+    "BALLFIELD",
+    "BALLFIELDS",
+    "CENTER",
+    "FIELD",
+    "FIELDS",
+    "PARK",
+    "PLAYGROUND",
+    "PLAZA",
+    "RECREATION",
+}
+NAME_SEPARATOR_PATTERN = re.compile(r"[()/]| - ")
+
+
+@dataclass(eq=False, slots=True)
+class Park:
+    """A park or plaza, with the facilities in it."""
+
+    record: SiteRecord
+    areas_by_name: dict[Tokens, SiteRecord] = field(default_factory=dict)
+    athletic_fields: list[SiteRecord] = field(default_factory=list)
+
+
+@dataclass(frozen=True, slots=True)
+class NamedSite:
+    """The site that has a name, which is `park` itself or a part of it."""
+
+    park: Park
+    record: SiteRecord
+
+
+def tokenize_site_name(name: str) -> Tokens:
+    return tuple(token for token in tokenize_name(name) if token not in FILLER_WORDS)
+
+
+def remove_generic_words(name: Tokens) -> Tokens:
+    return tuple(token for token in name if token not in GENERIC_WORDS)
+
+
+def split_name(name: str) -> list[Tokens]:
+    """Return "A Park / B Park (PS 1)" as a whole and, after it, each of its alternative names."""
+    parts = dict.fromkeys((name, *NAME_SEPARATOR_PATTERN.split(name)))
+    return list(filter(None, map(tokenize_site_name, parts)))
+
+
+def is_variant(name: Tokens, other_name: Tokens, similarity: float) -> bool:
+    """Return whether one name misspells the other, or has all of its distinctive words."""
+    words, other_words = set(remove_generic_words(name)), set(remove_generic_words(other_name))
+    if any(word.isdigit() for word in words ^ other_words):
+        return False
+    is_nested = words <= other_words or other_words <= words
+    return similarity >= MIN_MISSPELLING_SIMILARITY or (
+        is_nested and len(words & other_words) >= MIN_VARIANT_WORD_COUNT
+    )
+
+
+class NameTable:
+    """The sites of one borough by name, at most one for each park."""
+
+    def __init__(self) -> None:
+        self._sites_by_key: dict[str, dict[Park, NamedSite]] = defaultdict(dict)
+        self._keys_by_name: dict[Tokens, str] = {}
+
+    def add_site(self, name: Tokens, site: NamedSite) -> None:
+        if key := create_key(name):
+            self._keys_by_name[name] = key
+            self._sites_by_key[key].setdefault(site.park, site)
+
+    def find_sites(self, name: Tokens) -> list[NamedSite]:
+        return list(self._sites_by_key.get(create_key(name), {}).values())
+
+    def find_variant_sites(self, name: Tokens) -> list[NamedSite]:
+        matches = process.extract(
+            create_key(name),
+            self._keys_by_name,
+            scorer=fuzz.ratio,
+            score_cutoff=MIN_VARIANT_SIMILARITY,
+        )
+        for _, similarity, other_name in matches:
+            if is_variant(name, other_name, similarity):
+                return self.find_sites(other_name)
+        return []
+
+
+class SiteIndex:
+    def __init__(self, records: Iterable[SiteRecord]) -> None:
+        self._parks_by_id: dict[str, Park] = {}
+        self._areas_by_facility_id: dict[str, NamedSite] = {}
+        self._park_names = {borough: NameTable() for borough in Borough}
+        self._area_names = {borough: NameTable() for borough in Borough}
+        self._park_stems = {borough: NameTable() for borough in Borough}
+        # Parks come first, so that each facility finds its park.
+        for record in sorted(records, key=lambda each: each.type is not SiteType.PARK):
+            self._add_record(record)
+
+    def _add_record(self, record: SiteRecord) -> None:
+        park = Park(record)
+        if record.park_id:
+            park = self._parks_by_id.setdefault(record.park_id, park)
+        site = NamedSite(park, record)
+        if record.type is SiteType.ATHLETIC_FIELD:
+            park.athletic_fields.append(record)
+        elif record.type is SiteType.PERMIT_AREA:
+            park.areas_by_name.setdefault(tokenize_site_name(record.name), record)
+            self._areas_by_facility_id[record.facility_id] = site
+            self._add_park_name(record.park_name, NamedSite(park, park.record))
+            for name in (record.name, record.section_name):
+                self._area_names[record.borough].add_site(tokenize_site_name(name), site)
+        else:
+            for name in (record.name, record.alternative_name):
+                self._add_park_name(name, site)
+
+    def _add_park_name(self, name: str, site: NamedSite) -> None:
+        self._park_names[site.record.borough].add_site(tokenize_site_name(name), site)
+        for part in split_name(name):
+            self._park_stems[site.record.borough].add_site(remove_generic_words(part), site)
+
+    def find_area(self, facility_id: str) -> NamedSite | None:
+        return self._areas_by_facility_id.get(facility_id)
+
+    def find_sites(self, name: str, borough: Borough) -> list[NamedSite]:
+        """Return the parks, or else the permit areas, that have `name`."""
+        parts = split_name(name)
+        for table in (self._park_names[borough], self._area_names[borough]):
+            for part in parts:
+                if sites := table.find_sites(part):
+                    return sites
+        return []
+
+    def find_similar_sites(self, name: str, borough: Borough) -> list[NamedSite]:
+        """Return the parks that have a variant of `name`, such as "X Park" for "X Playground"."""
+        for part in split_name(name):
+            if sites := self._park_stems[borough].find_sites(remove_generic_words(part)):
+                return sites
+        return self._park_names[borough].find_variant_sites(tokenize_site_name(name))

@@ -15,6 +15,7 @@ export function createObservable<Value>(loadValue: () => Value): WritableObserva
   return {
     read: () => (state ??= { value: loadValue() }).value,
     write(value) {
+      if (state && Object.is(state.value, value)) return;
       state = { value };
       listeners.forEach((listener) => listener());
     },

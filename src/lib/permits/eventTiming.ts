@@ -1,0 +1,40 @@
+import { HOUR_MS } from '@/lib/time/duration';
+import { formatShortDate } from '@/lib/time/formatDate';
+import { formatTime } from '@/lib/time/formatTime';
+import { addDays, type IsoDate } from '@/lib/time/isoDate';
+import { getEpochMs, getIsoDate } from '@/lib/time/newYorkTime';
+
+import type { EventTimes } from './assignment';
+
+/** `started` is for an event with an unknown end, which may or may not still be running. */
+export type EventPhase = 'upcoming' | 'running' | 'started' | 'ended';
+
+/** A time before 05:00 still belongs to the previous date's night. */
+const NIGHT_END_MS = 5 * HOUR_MS;
+
+export function getEventPhase({ startMs, endMs }: EventTimes, nowMs: number): EventPhase {
+  if (nowMs < startMs) return 'upcoming';
+  if (endMs === null) return 'started';
+  return nowMs < endMs ? 'running' : 'ended';
+}
+
+/** Whether a bare clock time is enough to identify the instant in a list of `date`. */
+export function isWithinDay(epochMs: number, date: IsoDate): boolean {
+  return epochMs >= getEpochMs(date, 0) && epochMs < getEpochMs(addDays(date, 1), 0) + NIGHT_END_MS;
+}
+
+/** "12:00 PM – 8:30 PM", "from 12:00 PM", or "Jun 27, 9:00 AM – 6:00 PM" for a multi-day event. */
+export function formatEventTimes(
+  { startMs, endMs }: EventTimes,
+  date: IsoDate,
+  is24Hour: boolean,
+): string {
+  function formatInstant(epochMs: number): string {
+    const time = formatTime(epochMs, is24Hour);
+    return isWithinDay(epochMs, date) ? time : `${formatShortDate(getIsoDate(epochMs))}, ${time}`;
+  }
+
+  return endMs === null
+    ? `from ${formatInstant(startMs)}`
+    : `${formatInstant(startMs)} – ${formatInstant(endMs)}`;
+}

@@ -1,0 +1,61 @@
+import type { Assignment } from '@/lib/permits/assignment';
+
+export const QUERY_MAX_LENGTH = 100;
+
+export type SearchEntry = { assignment: Assignment; words: string };
+
+const ORDINAL_WORDS =
+  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(' ');
+const NUMBER_BY_ORDINAL = new Map(ORDINAL_WORDS.map((word, index) => [word, String(index + 1)]));
+
+/** Lower case without accents or apostrophes, which the city often strips; "44th" becomes "44". */
+function splitWords(text: string): string[] {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/(\d)(st?|nd?|rd?|th?)\b/g, '$1')
+    .split(/[^\p{L}\p{N}]+/u)
+    .filter(Boolean);
+}
+
+/** Each word between spaces. A spelled ordinal is followed by its number, so both forms match. */
+function joinSearchWords(text: string): string {
+  const words = splitWords(text).flatMap((word) =>
+    [word, NUMBER_BY_ORDINAL.get(word) ?? []].flat(),
+  );
+  return ` ${words.join(' ')} `;
+}
+
+export function createSearchEntries(assignments: Assignment[]): SearchEntry[] {
+  // Most of a day's permits repeat a name or a location.
+  const wordsByText = new Map<string, string>();
+  function getWords(text: string): string {
+    const words = wordsByText.get(text) ?? joinSearchWords(text);
+    wordsByText.set(text, words);
+    return words;
+  }
+
+  return assignments.map((assignment) => {
+    const { name, locationLabel, locationText, relatedPermits } = assignment;
+    const texts = [
+      name,
+      locationLabel,
+      locationText,
+      ...relatedPermits.map((permit) => permit.locationLabel),
+    ];
+    return { assignment, words: texts.map(getWords).join('') };
+  });
+}
+
+/** Every word of the query must start a word of the name or location; a number must match whole. */
+export function searchAssignments(entries: SearchEntry[], query: string): Assignment[] {
+  const terms = splitWords(query)
+    .map((word) => NUMBER_BY_ORDINAL.get(word) ?? word)
+    .filter((word) => word !== 'and')
+    .map((word) => (/^\d+$/.test(word) ? ` ${word} ` : ` ${word}`));
+  if (terms.length === 0) return [];
+  return entries
+    .filter(({ words }) => terms.every((term) => words.includes(term)))
+    .map(({ assignment }) => assignment);
+}

@@ -1,0 +1,3 @@
+export function createApiEntitlementClient(_apiUrl: string): object {
+  return {};
+}

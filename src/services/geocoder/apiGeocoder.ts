@@ -1,0 +1,3 @@
+export function createApiGeocoder(_apiUrl: string): object {
+  return {};
+}

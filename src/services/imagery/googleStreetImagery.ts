@@ -1,0 +1,4 @@
+import type { GoogleMapsConfig } from '@/services/googleMapsConfig';
+export function createGoogleStreetImagery(_config: GoogleMapsConfig | null): object {
+  return {};
+}

@@ -1,0 +1,2 @@
+import type { DeviceLocation } from './deviceLocation';
+export const expoLocation = {} as DeviceLocation;

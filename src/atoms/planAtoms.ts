@@ -1,0 +1,3 @@
+import { createObservedAtom } from './runtimeAtoms';
+
+export const planItemsAtom = createObservedAtom(({ storage }) => storage.plan);

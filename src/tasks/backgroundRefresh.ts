@@ -1,0 +1,2 @@
+import type { Services } from '@/services/services';
+export function registerBackgroundRefresh(_services: Services): void {}

@@ -1,0 +1,2 @@
+import type { TaskContext } from './taskContext';
+export async function geocodeAssignments(_context: TaskContext): Promise<void> {}

@@ -1,0 +1,2 @@
+import type { TaskContext } from './taskContext';
+export async function refreshEntitlement(_context: TaskContext): Promise<void> {}

@@ -1,0 +1,47 @@
+import { HOUR_MS } from '@/lib/time/duration';
+import { getIsoDate } from '@/lib/time/newYorkTime';
+import type { Unsubscribe } from '@/utils/observable';
+
+import type { Runtime } from './runtime';
+
+const CACHE_MAX_AGE_MS = 6 * HOUR_MS;
+
+/** A cache from an earlier date lacks the week's last day, whatever its age. */
+function isCacheStale({ services, storage }: Runtime): boolean {
+  const fetchedAtMs = storage.permits.manifest.read()?.fetchedAtMs;
+  const nowMs = services.clock.getNowMs();
+  return (
+    fetchedAtMs === undefined ||
+    nowMs - fetchedAtMs > CACHE_MAX_AGE_MS ||
+    getIsoDate(fetchedAtMs) !== getIsoDate(nowMs)
+  );
+}
+
+/** Nobody awaits these tasks. A failed one leaves its stored state whole for the next trigger. */
+function startTasks(...tasks: (() => Promise<void>)[]): void {
+  void Promise.allSettled(tasks.map((task) => task()));
+}
+
+/** Runs whatever is due at launch, on return to the foreground, at midnight or on reconnecting. */
+export function startDueTasks(runtime: Runtime): void {
+  const { tasks, refreshStatus } = runtime;
+  if (isCacheStale(runtime) || refreshStatus.read().hasFailed) startTasks(tasks.refreshPermits);
+  startTasks(tasks.geocodeAssignments, tasks.syncAlerts, tasks.refreshEntitlement);
+}
+
+/** Starts each task whenever one of its inputs changes. */
+export function subscribeTasks(runtime: Runtime): Unsubscribe {
+  const { services, storage, tasks } = runtime;
+  const { permits, geocodes, plan, settings, entitlement } = storage;
+
+  const subscriptions = [
+    services.connectivity.subscribe(() => {
+      if (services.connectivity.read()) startDueTasks(runtime);
+    }),
+    permits.manifest.subscribe(() => startTasks(tasks.geocodeAssignments)),
+    ...[permits.manifest, geocodes.revision, plan, settings, entitlement].map((input) =>
+      input.subscribe(() => startTasks(tasks.syncAlerts)),
+    ),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,50 @@
+import { useAtom, useAtomValue } from 'jotai';
+import { type ReactElement, useState } from 'react';
+
+import { listedAssignmentsAtom } from '@/atoms/dayAtoms';
+import { filtersAtom } from '@/atoms/filterAtoms';
+import { FormGroup } from '@/components/forms/FormGroup';
+import { OptionRow } from '@/components/forms/OptionRow';
+import { Sheet } from '@/components/sheets/Sheet';
+import { filterAssignments, NO_FILTERS } from '@/lib/filters/filterSet';
+
+import type { FilterFacet } from './filterFacets';
+
+type FilterSheetProps = { facet: FilterFacet; onClose: () => void };
+
+/** Each option shows how many of the day's assignments it matches under the other facets. */
+export function FilterSheet({ facet, onClose }: FilterSheetProps): ReactElement {
+  const assignments = useAtomValue(listedAssignmentsAtom);
+  const [filters, setFilters] = useAtom(filtersAtom);
+  const [draft, setDraft] = useState(filters);
+
+  const filtersWithoutFacet = { ...draft, [facet.key]: NO_FILTERS[facet.key] };
+
+  return (
+    <Sheet title={facet.name} onConfirm={() => setFilters(draft)} onClose={onClose}>
+      <FormGroup>
+        {facet.role === 'checkbox' && (
+          <OptionRow
+            role="checkbox"
+            label="All"
+            icon={facet.options[0]?.icon && facet.icon}
+            value={String(filterAssignments(assignments, filtersWithoutFacet).length)}
+            isChecked={facet.listSelectedLabels(draft).length === 0}
+            onPress={() => setDraft(filtersWithoutFacet)}
+          />
+        )}
+        {facet.options.map(({ label, icon, isSelected, toggle }) => (
+          <OptionRow
+            key={label}
+            role={facet.role}
+            label={label}
+            icon={icon}
+            value={String(filterAssignments(assignments, toggle(filtersWithoutFacet)).length)}
+            isChecked={isSelected(draft)}
+            onPress={() => setDraft(toggle)}
+          />
+        ))}
+      </FormGroup>
+    </Sheet>
+  );
+}

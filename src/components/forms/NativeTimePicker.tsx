@@ -1,0 +1,3 @@
+export function NativeTimePicker(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Category } from '@/lib/permits/category';
+/** Fills its parent. */
+export function CategoryIllustration(_props: { category: Category }): null {
+  return null;
+}

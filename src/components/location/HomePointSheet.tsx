@@ -1,0 +1,3 @@
+export function HomePointSheet(_props: { onClose: () => void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function KitScreen(): null {
+  return null;
+}

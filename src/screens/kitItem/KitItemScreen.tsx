@@ -1,0 +1,3 @@
+export function KitItemScreen(): null {
+  return null;
+}

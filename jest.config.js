@@ -27,6 +27,7 @@ const sharedConfig = {
   resolver: 'react-native-reanimated/jest/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
     '<rootDir>/test/setup/nativeModules.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsole.ts'],

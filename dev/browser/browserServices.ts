@@ -1,0 +1,49 @@
+import { createMMKV } from 'react-native-mmkv';
+
+import { deviceClock } from '@/services/clock/deviceClock';
+import { createApiEntitlementClient } from '@/services/entitlement/apiEntitlementClient';
+import { createApiGeocoder } from '@/services/geocoder/apiGeocoder';
+import { createSocrataPermitFetcher } from '@/services/permits/socrataPermitFetcher';
+import type { Services } from '@/services/services';
+
+import { createFakeCalendar } from '../../test/fakes/fakeCalendar';
+import { createFakeLocation } from '../../test/fakes/fakeLocation';
+import { createFakeScheduler } from '../../test/fakes/fakeScheduler';
+import { createFakeSharing } from '../../test/fakes/fakeSharing';
+import { createFakeStreetImagery } from '../../test/fakes/fakeStreetImagery';
+import { createFakeBilling } from '../fakeBilling';
+import { createFixturePermitFetcher } from '../fixturePermitFetcher';
+import { applyScenario, createScenarioClock, getDevApiUrl } from '../scenario';
+import { createBrowserConnectivity } from './browserConnectivity';
+import { BrowserTimePicker } from './BrowserTimePicker';
+import { createSvgMaps } from './svgMaps';
+
+/** Stand-ins for everything native, in the scenario of the page's query string. */
+export function createDevServices(): Services {
+  const scenario = new URLSearchParams(location.search);
+  const apiUrl = scenario.get('api') ?? getDevApiUrl(location.hostname);
+  const portalUrl = scenario.get('portal') ?? process.env.EXPO_PUBLIC_OPEN_DATA_URL;
+  const clock = createScenarioClock(scenario, deviceClock);
+
+  const services = applyScenario(scenario, {
+    billing: createFakeBilling(scenario, clock),
+    calendar: createFakeCalendar(scenario),
+    clock,
+    connectivity: createBrowserConnectivity(),
+    entitlementClient: createApiEntitlementClient(apiUrl),
+    geocoder: createApiGeocoder(apiUrl),
+    keyValueStore: createMMKV(),
+    location: createFakeLocation(scenario),
+    maps: createSvgMaps(scenario),
+    permitFetcher: portalUrl
+      ? createSocrataPermitFetcher({ baseUrl: portalUrl, appToken: undefined })
+      : createFixturePermitFetcher(clock),
+    scheduler: createFakeScheduler(scenario),
+    sharing: createFakeSharing(scenario),
+    streetImagery: createFakeStreetImagery(scenario),
+    TimePicker: BrowserTimePicker,
+  });
+  // End-to-end tests read what the stand-ins recorded from `window.services`.
+  Object.assign(window, { services });
+  return services;
+}

@@ -1,0 +1,3 @@
+export function createFakeCalendar(_scenario: URLSearchParams): object {
+  return {};
+}

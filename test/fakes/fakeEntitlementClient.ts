@@ -1,0 +1,3 @@
+export function createFakeEntitlementClient(): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeGeocoder(): object {
+  return {};
+}

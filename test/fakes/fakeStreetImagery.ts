@@ -1,0 +1,3 @@
+export function createFakeStreetImagery(_scenario: URLSearchParams): object {
+  return {};
+}

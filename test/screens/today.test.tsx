@@ -1,0 +1,31 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { createCachedRuntime, renderApp } from '../setup/renderApp';
+
+test('a launch shows the cached list without a request', async () => {
+  const runtime = await createCachedRuntime();
+  const fetchRows = jest.spyOn(runtime.services.permitFetcher, 'fetchRows');
+  await renderApp(runtime);
+
+  expect(await screen.findByRole('button', { name: /score 96, Top tier/ })).toBeOnTheScreen();
+  expect(fetchRows).not.toHaveBeenCalled();
+});
+
+test('a failed pull to refresh keeps the list and shows the banner', async () => {
+  const runtime = await createCachedRuntime();
+  jest.spyOn(runtime.services.permitFetcher, 'fetchRows').mockRejectedValue(new Error('HTTP 503'));
+  await renderApp(runtime);
+
+  const list = await screen.findByTestId('day-list');
+  await act(() => list.props.refreshControl.props.onRefresh());
+
+  expect(screen.getByText('Last updated 07:02')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /score 96, Top tier/ })).toBeOnTheScreen();
+});
+
+test('the week strip switches the day', async () => {
+  await renderApp(await createCachedRuntime());
+  await userEvent.press(await screen.findByRole('tab', { name: /Monday, June 14/ }));
+
+  expect(screen.getByText('June 14 · Tomorrow')).toBeOnTheScreen();
+});

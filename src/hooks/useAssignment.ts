@@ -1,19 +1,28 @@
 import { useAtomValue } from 'jotai';
+import { useState } from 'react';
 
 import { permitReaderAtom } from '@/atoms/permitAtoms';
 import { planItemsAtom } from '@/atoms/planAtoms';
 import { type Assignment, hasAssignmentId } from '@/lib/permits/assignment';
+import { findCachedAssignment, findCurrentAssignment } from '@/lib/plan/currentAssignment';
 import type { AssignmentRouteParams } from '@/lib/routes';
 
-/** The cached assignment, or the plan's own copy when the cache no longer has it. */
+/**
+ * The cached assignment, or the plan's copy when the cache no longer has it. The last result is
+ * retained, so that a screen stays open when its assignment leaves both.
+ */
 export function useAssignment({ id, date }: AssignmentRouteParams): Assignment | undefined {
-  const { readListed, readRoutine } = useAtomValue(permitReaderAtom);
+  const permits = useAtomValue(permitReaderAtom);
   const planItems = useAtomValue(planItemsAtom);
 
   const isMatch = (assignment: Assignment): boolean => hasAssignmentId(assignment, id);
-  return (
-    readListed(date).find(isMatch) ??
-    readRoutine(date).find(isMatch) ??
-    planItems.map((item) => item.assignment).find(isMatch)
-  );
+  const planItem = planItems.find((item) => isMatch(item.assignment));
+  const assignment =
+    findCachedAssignment(permits, date, isMatch) ??
+    (planItem && (findCurrentAssignment(planItem, permits) ?? planItem.assignment));
+
+  const [retained, setRetained] = useState(assignment);
+  if (assignment && assignment !== retained) setRetained(assignment);
+
+  return assignment ?? (retained && isMatch(retained) ? retained : undefined);
 }

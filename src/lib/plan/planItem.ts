@@ -1,15 +1,34 @@
-import { type Assignment, hasAssignmentId } from '@/lib/permits/assignment';
+import { type Assignment, type EventTimes, hasAssignmentId } from '@/lib/permits/assignment';
 
 export const NOTE_MAX_LENGTH = 500;
 
 export type PlanItem = {
   id: string;
-  /** The assignment as it was when starred, so that the item outlives the permit cache. */
+  /** The latest known copy of the assignment, so that the item outlives the permit cache. */
   assignment: Assignment;
+  /** The times when the item was created. Absent while `assignment` is the original copy. */
+  starredTimes?: EventTimes;
   note: string;
   createdAtMs: number;
 };
 
+/** Whether two assignments share a permit, as they do before and after a merge of permits. */
+export function isSameEvent(first: Assignment, second: Assignment): boolean {
+  return (
+    hasAssignmentId(first, second.id) || second.aliasIds.some((id) => hasAssignmentId(first, id))
+  );
+}
+
 export function findPlanItem(items: PlanItem[], assignment: Assignment): PlanItem | undefined {
-  return items.find((item) => hasAssignmentId(assignment, item.assignment.id));
+  return items.find((item) => isSameEvent(assignment, item.assignment));
+}
+
+export function getStarredTimes({ starredTimes, assignment }: PlanItem): EventTimes {
+  return starredTimes ?? { startMs: assignment.startMs, endMs: assignment.endMs };
+}
+
+/** `item` with `note` appended to its own. Idempotent, and may exceed `NOTE_MAX_LENGTH`. */
+export function appendNote(item: PlanItem, note: string): PlanItem {
+  if (item.note.includes(note)) return item;
+  return { ...item, note: item.note === '' ? note : `${item.note}\n${note}` };
 }

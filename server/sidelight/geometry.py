@@ -59,6 +59,23 @@ def interpolate_point(polyline: Polyline, fraction: float) -> Point:
     return polyline[-1]
 
 
+def simplify_polyline(polyline: Polyline, tolerance_m: float) -> list[Point]:
+    """Run the Douglas-Peucker algorithm. On a few points, a call to GEOS takes longer."""
+    start, end = polyline[0], polyline[-1]
+    chord_lon, chord_lat = end[0] - start[0], end[1] - start[1]
+    # A cross product is the distance from the chord times the chord's length.
+    cross_products = [
+        abs((lon - start[0]) * chord_lat - (lat - start[1]) * chord_lon) for lon, lat in polyline
+    ]
+    largest = max(cross_products)
+    largest_m2 = largest * METERS_PER_DEGREE_LON * METERS_PER_DEGREE_LAT
+    if largest_m2 <= tolerance_m * compute_distance_m(start, end):
+        return [start, end]
+    index = cross_products.index(largest)
+    head = simplify_polyline(polyline[: index + 1], tolerance_m)
+    return head[:-1] + simplify_polyline(polyline[index:], tolerance_m)
+
+
 def compute_midpoint_bearing_deg(polyline: Polyline, radius_m: float) -> float:
     """Return the bearing of the edge that covers most of `radius_m` around the midpoint.
 

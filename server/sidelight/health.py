@@ -2,13 +2,13 @@
 
 from typing import Literal
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from sqlalchemy import select
 from sqlalchemy.exc import DBAPIError
 
 from sidelight.database import EngineDependency
 from sidelight.errors import ServiceUnavailableError, describe_errors
-from sidelight.geocoding.provider import GeocoderProviderDependency
+from sidelight.geocoding.provider import get_geocoder
 from sidelight.schemas import CamelCaseModel
 
 router = APIRouter(tags=["health"])
@@ -25,12 +25,12 @@ async def get_health() -> HealthResponse:
 
 
 @router.get("/ready", responses=describe_errors(429, 503))
-def get_readiness(engine: EngineDependency, provider: GeocoderProviderDependency) -> HealthResponse:
+def get_readiness(engine: EngineDependency, request: Request) -> HealthResponse:
     """Report that the database is reachable and a gazetteer is loaded."""
     try:
         with engine.connect() as connection:
             connection.execute(select(1))
     except DBAPIError as error:
         raise ServiceUnavailableError("The database is unreachable.") from error
-    provider.get_geocoder()
+    get_geocoder(request)
     return HealthResponse(status="ok")

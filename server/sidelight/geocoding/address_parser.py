@@ -26,10 +26,13 @@ BOROUGHS_BY_ZIP_PREFIX = {
     **dict.fromkeys(("110", "111", "113", "114", "116"), Borough.QUEENS),
 }
 
+MAX_SUFFIX_LENGTH = 36
 # In "Broadway and Manhattan", the last word is a street.
 COUNTRY_PATTERN = re.compile(r"[ ,](?:USA?|UNITED STATES)$")
 ZIP_CODE_PATTERN = re.compile(r"[ ,](\d{5})(?:-\d{4})?$")
-OTHER_STATE_PATTERN = re.compile(r"[ ,](?:NJ|NEW JERSEY)$|, ?(?:CT|CONNECTICUT|PA)$")
+OTHER_STATE_PATTERN = re.compile(
+    r"[ ,](?:NJ|NEW JERSEY|CONNECTICUT)$|,[A-Z ]{3,30}, ?(?!NY)[A-Z]{2}$"
+)
 CITY_PATTERN = re.compile(r"(?<! AND)[ ,](?:NYC?|NEW YORK(?: CITY)?)$")
 BOROUGH_PATTERN = re.compile(rf"(?<! AND)[ ,](?:IN )?({'|'.join(BOROUGHS_BY_NAME)})$")
 UNIT_PATTERN = re.compile(
@@ -48,7 +51,7 @@ class TypedAddress:
 
 
 def remove_suffix(text: str, pattern: re.Pattern[str]) -> tuple[str, re.Match[str] | None]:
-    match = pattern.search(text)
+    match = pattern.search(text, max(len(text) - MAX_SUFFIX_LENGTH, 0))
     return (text[: match.start()].rstrip(" ,") if match else text), match
 
 

@@ -14,6 +14,7 @@ from sidelight.geocoding.resolvers.intersection import resolve_intersection
 from sidelight.geocoding.resolvers.match import Match
 from sidelight.geocoding.resolvers.route import resolve_route
 from sidelight.geocoding.resolvers.site import resolve_site
+from sidelight.geocoding.result_cache import ResultCache
 from sidelight.geocoding.results import create_candidate, create_result
 from sidelight.geocoding.schemas import AddressCandidate, GeocodeResult
 from sidelight.geocoding.site_index import SiteIndex
@@ -23,7 +24,7 @@ MAX_CANDIDATE_COUNT = 10
 
 
 class Geocoder:
-    """An immutable in-memory index of one gazetteer, safe to share between threads."""
+    """An in-memory index of one gazetteer, safe to share between threads."""
 
     def __init__(self, segments: Iterable[SegmentRecord], sites: Iterable[SiteRecord]) -> None:
         self._network = StreetNetwork(segments)
@@ -33,11 +34,21 @@ class Geocoder:
             for borough, streets in self._network.streets.items()
         }
         self._site_index = SiteIndex(sites)
+        self._cache = ResultCache()
 
     def geocode_text(
         self, text: str, borough: Borough, facility_ids: Sequence[str] = ()
     ) -> GeocodeResult | None:
         """Return the first reading of `text` that has exactly one location."""
+        key = hash((text, borough, *facility_ids))
+        result = self._cache.get_result(key)
+        if result is None and (result := self._resolve_text(text, borough, facility_ids)):
+            self._cache.add_result(key, result)
+        return result
+
+    def _resolve_text(
+        self, text: str, borough: Borough, facility_ids: Sequence[str]
+    ) -> GeocodeResult | None:
         # Only a permit has a colon, and a facility's name may end like an address: "Lawn #2".
         if ":" not in text:
             typed_address = parse_typed_address(text)
@@ -49,7 +60,7 @@ class Geocoder:
                 if result := resolve_route(location, borough, self._network, self._street_indexes):
                     return result
                 continue
-            matches = self._find_matches(location, borough, facility_ids, allow_typos=True)
+            matches = self._find_matches(location, borough, facility_ids, is_lenient=True)
             if len(matches) == 1:
                 return create_result(matches[0].point, matches[0].precision)
         return None
@@ -58,13 +69,13 @@ class Geocoder:
         """Return the locations of the first reading of `text` that has any, in all boroughs."""
         typed_address = parse_typed_address(text)
         locations = parse_locations(typed_address.text)
-        for allow_typos, location in product((False, True), locations):
+        for is_lenient, location in product((False, True), locations):
             if isinstance(location, Route):
                 continue
             matches = [
                 (borough, match)
                 for borough in typed_address.boroughs
-                for match in self._find_matches(location, borough, allow_typos=allow_typos)
+                for match in self._find_matches(location, borough, is_lenient=is_lenient)
             ]
             if matches:
                 zip_code = typed_address.zip_code
@@ -83,12 +94,12 @@ class Geocoder:
         borough: Borough,
         facility_ids: Sequence[str] = (),
         *,
-        allow_typos: bool,
+        is_lenient: bool,
     ) -> list[Match]:
         street_index = self._street_indexes[borough]
         match location:
             case Address():
-                return resolve_address(location, borough, street_index, allow_typos=allow_typos)
+                return resolve_address(location, borough, street_index, is_lenient=is_lenient)
             case Intersection():
                 return resolve_intersection(location, self._network, street_index)
             case Site():

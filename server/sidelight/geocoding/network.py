@@ -1,9 +1,11 @@
 """The street network: streets, their segments and the nodes at which those meet."""
 
 import sys
+from bisect import bisect_left, bisect_right, insort
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
+from operator import attrgetter
 from typing import NamedTuple
 
 from sidelight.boroughs import Borough
@@ -20,6 +22,9 @@ class AddressRange(NamedTuple):
     polyline: bytes
 
 
+get_first_number = attrgetter("first_number")
+
+
 @dataclass(eq=False, slots=True)
 class Street:
     """All segments of one name in one borough."""
@@ -28,7 +33,20 @@ class Street:
     name: str
     codes: set[str] = field(default_factory=set)
     nodes: set[Point] = field(default_factory=set)
+    # Sorted by `first_number`.
     address_ranges: list[AddressRange] = field(default_factory=list)
+    max_range_width: int = 0
+
+    def add_address_range(self, address_range: AddressRange) -> None:
+        insort(self.address_ranges, address_range, key=get_first_number)
+        width = address_range.last_number - address_range.first_number
+        self.max_range_width = max(self.max_range_width, width)
+
+    def find_address_ranges(self, low: int, high: int) -> list[AddressRange]:
+        """Return the ranges that overlap the house numbers from `low` to `high`."""
+        start = bisect_left(self.address_ranges, low - self.max_range_width, key=get_first_number)
+        end = bisect_right(self.address_ranges, high, key=get_first_number)
+        return [each for each in self.address_ranges[start:end] if each.last_number >= low]
 
 
 @dataclass(eq=False, slots=True)
@@ -75,7 +93,7 @@ class StreetNetwork:
                 address_range = AddressRange(
                     low or high, high, zip_code and sys.intern(zip_code), record.polyline
                 )
-                street.address_ranges.append(address_range)
+                street.add_address_range(address_range)
 
     def find_border_streets(self) -> dict[Borough, set[Street]]:
         """Return, for each borough, the streets of other boroughs that touch one of its own."""

@@ -60,44 +60,58 @@ ABBREVIATIONS_BY_WORD = {
     "THRUWAY": "TRWY",
     "TRAIL": "TRL",
 }
-SPELLED_NUMBERS = (
+SPELLED_ORDINALS = (
     "FIRST SECOND THIRD FOURTH FIFTH SIXTH SEVENTH EIGHTH NINTH TENTH ELEVENTH TWELFTH THIRTEENTH "
-    "FOURTEENTH FIFTEENTH SIXTEENTH SEVENTEENTH EIGHTEENTH NINETEENTH TWENTIETH"
+    "FOURTEENTH FIFTEENTH SIXTEENTH SEVENTEENTH EIGHTEENTH NINETEENTH"
 )
+# From 20 to 90. Each takes the ending "Y" or "IETH".
+SPELLED_TENS = "TWENT THIRT FORT FIFT SIXT SEVENT EIGHT NINET"
 
 IGNORED_WORDS = {"JR", "JUNIOR"}
 
 STREET_TYPES = frozenset(ABBREVIATIONS_BY_STREET_TYPE)
 DIRECTIONS = frozenset(ABBREVIATIONS_BY_DIRECTION)
+NUMBERS_BY_WORD = dict(zip(SPELLED_ORDINALS.split(), range(1, 20), strict=True)) | {
+    stem + ending: tens * 10 + units
+    for tens, stem in enumerate(SPELLED_TENS.split(), start=2)
+    for units, ending in enumerate(["IETH", *(f"Y{word}" for word in SPELLED_ORDINALS.split()[:9])])
+}
 CANONICAL_TOKENS = {
     abbreviation: word
     for table in (ABBREVIATIONS_BY_STREET_TYPE, ABBREVIATIONS_BY_DIRECTION, ABBREVIATIONS_BY_WORD)
     for word, abbreviations in table.items()
     for abbreviation in abbreviations.split()
-} | {word: str(number) for number, word in enumerate(SPELLED_NUMBERS.split(), start=1)}
+} | {word: str(number) for word, number in NUMBERS_BY_WORD.items()}
 
 # A number with an optional ordinal suffix, or a word. A detached "RD" or "ST" is a suffix only
 # before a street type: "143 rd street", but "67 RD".
 TOKEN_PATTERN = re.compile(
     r"(\d+)(?:(?:ST|ND|RD|TH)\b| (?:ND|TH)\b| (?:ST|RD)(?= (?:ST|STREET|AVE|AVENUE)\b))?|([A-Z]+)"
 )
+COMPOUND_ORDINAL_PATTERN = re.compile(rf"\b({'|'.join(SPELLED_TENS.split())})Y[ -]")
 
 
 def fold_text(text: str) -> str:
     """Return `text` in upper-case ASCII, without apostrophes, with "&" spelled out."""
-    ascii_text = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
-    return ascii_text.upper().replace("'", "").replace("&", " AND ")
+    if not text.isascii():
+        text = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
+    return text.upper().replace("'", "").replace("&", " AND ")
 
 
 def tokenize_name(name: str) -> Tokens:
     """Split `name` into canonical tokens: "W. 44th Street" gives ("WEST", "44", "ST")."""
+    text = fold_text(name)
+    if "TY" in text:
+        text = COMPOUND_ORDINAL_PATTERN.sub(r"\1Y", text)
     return tuple(
-        CANONICAL_TOKENS.get(word, word) if word else number.lstrip("0") or "0"
-        for number, word in TOKEN_PATTERN.findall(fold_text(name))
-        if word not in IGNORED_WORDS
+        [
+            CANONICAL_TOKENS.get(word, word) if word else number.lstrip("0") or "0"
+            for number, word in TOKEN_PATTERN.findall(text)
+            if word not in IGNORED_WORDS
+        ]
     )
 
 
 def create_key(tokens: Tokens) -> str:
-    """Join `tokens` without spaces, so that "MAC DOUGAL" and "MACDOUGAL" are equal."""
-    return "".join(tokens)
+    """Join `tokens` so that "MAC DOUGAL" equals "MACDOUGAL", but "1 31 ST" is not "131 ST"."""
+    return "".join([f"{token} " if token.isdigit() else token for token in tokens])

@@ -1,6 +1,7 @@
 """Parsing of location texts, in time linear in their length and without the gazetteer."""
 
 import re
+from collections.abc import Iterator
 
 from sidelight.geocoding.locations import Address, Intersection, Location, Route, Site, Stretch
 from sidelight.geocoding.normalize import STREET_TYPES, Tokens, fold_text, tokenize_name
@@ -9,14 +10,18 @@ BETWEEN_PATTERN = re.compile(r"\b(?:BETWEEN|BETW|BTWN|BTW|BET|B/W|FROM)\b")
 STRETCH_SEPARATOR_PATTERN = re.compile(r"\b(?:AND|TO)\b")
 INTERSECTION_PREFIX_PATTERN = re.compile(r"^(?:THE )?(?:CORNER|INTERSECTION) OF ")
 INTERSECTION_SEPARATOR_PATTERN = re.compile(r"\b(?:AND|AT)\b|[@+/]")
-# The number may carry a letter or a half: "12A", "12 1/2".
-HOUSE_NUMBER_PATTERN = re.compile(r"(\d{1,6}(?: ?- ?\d{1,5})?)(?:-?[A-Z]| 1/2)? (?=.)")
+# "350", "22-01", "22 01" before a numbered street, "12A", "12 1/2" or "One".
+HOUSE_NUMBER_PATTERN = re.compile(
+    r"([1-9]\d{0,5}|ONE)(?:(?: ?- ?| (?=\d\d \d))(\d{1,5}))?(?:-?[A-Z]| 1/2)? (?=.)"
+)
 
 
 def parse_stretch(text: str) -> Stretch | None:
     *street_parts, cross_text = BETWEEN_PATTERN.split(text)
+    if not street_parts:
+        return None
     cross_names = STRETCH_SEPARATOR_PATTERN.split(cross_text, maxsplit=1)
-    if not street_parts or len(cross_names) < 2:
+    if len(cross_names) < 2:
         return None
     from_street, to_street = map(tokenize_name, cross_names)
     return Stretch(
@@ -40,7 +45,8 @@ def parse_address(text: str) -> Address | None:
     match = HOUSE_NUMBER_PATTERN.match(text)
     if not match:
         return None
-    return Address(match[1].replace(" ", ""), tokenize_name(text[match.end() :]))
+    house_number = "-".join(filter(None, match.groups())).replace("ONE", "1")
+    return Address(house_number, tokenize_name(text[match.end() :]))
 
 
 def parse_intersection(text: str) -> Intersection | None:
@@ -50,6 +56,8 @@ def parse_intersection(text: str) -> Intersection | None:
 
 def split_items(text: str) -> list[str]:
     """Split a list at its commas, except those inside the name of a park or facility."""
+    if "," not in text:
+        return [text]
     items: list[list[str]] = []
     is_open = has_colon = False
     for piece in text.split(","):
@@ -67,25 +75,27 @@ def split_items(text: str) -> list[str]:
     return [",".join(pieces).strip() for pieces in items]
 
 
-def parse_item(item: str) -> list[Location | None]:
+def parse_item(item: str) -> Iterator[Location | None]:
     name, colon, facility_name = item.partition(":")
     if colon:
-        facility_name = facility_name.strip()
-        return [Site(name.strip(), facility_name), parse_address(facility_name)]
-    return [parse_address(item), parse_intersection(item.partition(",")[0])]
+        yield Site(name.strip(), facility_name.strip())
+        yield parse_address(facility_name.strip())
+    else:
+        yield parse_address(item)
+        yield parse_intersection(item.partition(",")[0])
 
 
-def parse_locations(text: str) -> list[Location]:
-    """Return the readings of `text`, in the order in which to try them.
+def parse_locations(text: str) -> Iterator[Location]:
+    """Yield the readings of `text`, in the order in which to try them.
 
     All stretches form one route, which comes first: the parks and addresses listed with a route
     are its start and finish.
     """
     items = [item for item in dict.fromkeys(split_items(" ".join(fold_text(text).split()))) if item]
-    stretches = tuple(filter(None, map(parse_stretch, items)))
-    locations: list[Location] = [Route(stretches)] if stretches else []
-    locations.extend(location for item in items for location in parse_item(item) if location)
+    if stretches := tuple(filter(None, map(parse_stretch, items))):
+        yield Route(stretches)
+    for item in items:
+        yield from filter(None, parse_item(item))
     # A later item without a colon is a unit or a neighborhood, which a park may be named after.
     if items and ":" not in items[0]:
-        locations.append(Site(items[0]))
-    return locations
+        yield Site(items[0])

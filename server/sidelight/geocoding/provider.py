@@ -1,12 +1,12 @@
 """Keeps a worker's geocoder in step with the stored gazetteer."""
 
 import asyncio
+import gc
 import logging
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
-from typing import Annotated
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
 
-from fastapi import Depends, Request
+from fastapi import Request
 from sqlalchemy import Engine
 from sqlalchemy.exc import DBAPIError
 
@@ -19,18 +19,23 @@ POLL_INTERVAL_SECONDS = 5
 logger = logging.getLogger(__name__)
 
 
+@contextmanager
+def suspend_garbage_collection() -> Iterator[None]:
+    """Building an index allocates a million objects, which each full collection would scan."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
 class GeocoderProvider:
     """Requests use the in-memory geocoder alone, so they succeed while MySQL is down."""
 
     def __init__(self, engine: Engine) -> None:
         self._engine = engine
         self._version: int | None = None
-        self._geocoder: Geocoder | None = None
-
-    def get_geocoder(self) -> Geocoder:
-        if self._geocoder is None:
-            raise ServiceUnavailableError("No gazetteer has been loaded.")
-        return self._geocoder
+        self.geocoder: Geocoder | None = None
 
     def refresh_geocoder(self) -> None:
         """Load the stored gazetteer if it is new. On failure, keep the current geocoder."""
@@ -41,9 +46,11 @@ class GeocoderProvider:
                 version = repository.get_version(connection)
                 if version is None or version == self._version:
                     return
-                self._geocoder = Geocoder(
-                    repository.iterate_segments(connection), repository.iterate_sites(connection)
-                )
+                with suspend_garbage_collection():
+                    self.geocoder = Geocoder(
+                        repository.iterate_segments(connection),
+                        repository.iterate_sites(connection),
+                    )
         except DBAPIError as error:
             logger.warning("Cannot read the gazetteer: %s", error.orig)
         except Exception:
@@ -69,9 +76,9 @@ class GeocoderProvider:
             task.cancel()
 
 
-async def get_geocoder_provider(request: Request) -> GeocoderProvider:
+def get_geocoder(request: Request) -> Geocoder:
+    """Routes call this: as a dependency, its 503 would precede the 422 of an invalid request."""
     provider: GeocoderProvider = request.app.state.geocoder_provider
-    return provider
-
-
-GeocoderProviderDependency = Annotated[GeocoderProvider, Depends(get_geocoder_provider)]
+    if provider.geocoder is None:
+        raise ServiceUnavailableError("No gazetteer has been loaded.")
+    return provider.geocoder

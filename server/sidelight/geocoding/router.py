@@ -2,11 +2,11 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from sidelight.boroughs import Borough
 from sidelight.errors import NotFoundError, describe_errors
-from sidelight.geocoding.provider import GeocoderProviderDependency
+from sidelight.geocoding.provider import get_geocoder
 from sidelight.geocoding.schemas import (
     MAX_TEXT_LENGTH,
     AddressRequest,
@@ -26,21 +26,19 @@ router = APIRouter(
 async def geocode_location(
     text: Annotated[str, Query(max_length=MAX_TEXT_LENGTH)],
     borough: Borough,
-    provider: GeocoderProviderDependency,
+    request: Request,
 ) -> GeocodeResult:
     """Resolve a permit's location text, or a street address, within a borough."""
-    result = provider.get_geocoder().geocode_text(text, borough)
+    result = get_geocoder(request).geocode_text(text, borough)
     if result is None:
         raise NotFoundError("The text matches no single location in the borough.")
     return result
 
 
 @router.post("/batch", responses=describe_errors(413))
-def geocode_batch(
-    body: BatchGeocodeRequest, provider: GeocoderProviderDependency
-) -> BatchGeocodeResponse:
+def geocode_batch(body: BatchGeocodeRequest, request: Request) -> BatchGeocodeResponse:
     """Resolve the location texts of several permits."""
-    geocoder = provider.get_geocoder()
+    geocoder = get_geocoder(request)
     return BatchGeocodeResponse(
         results=[
             geocoder.geocode_text(query.text, query.borough, query.facility_ids)
@@ -50,6 +48,6 @@ def geocode_batch(
 
 
 @router.post("/address", responses=describe_errors(413))
-def geocode_address(body: AddressRequest, provider: GeocoderProviderDependency) -> AddressResponse:
+def geocode_address(body: AddressRequest, request: Request) -> AddressResponse:
     """List the locations in any borough that match a typed address."""
-    return AddressResponse(candidates=provider.get_geocoder().find_candidates(body.text))
+    return AddressResponse(candidates=get_geocoder(request).find_candidates(body.text))

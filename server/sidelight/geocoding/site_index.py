@@ -24,6 +24,7 @@ GENERIC_WORDS = {
     "PARK",
     "PLAYGROUND",
     "PLAZA",
+    "POOL",
     "RECREATION",
 }
 NAME_SEPARATOR_PATTERN = re.compile(r"[()/]| - ")

@@ -118,12 +118,12 @@ class StreetIndex:
         """Return the streets named `name`, or `name` plus a direction or a type."""
         return self._by_partial_key.get(create_key(name), NO_STREETS)
 
-    def find_similar(self, name: Tokens, min_similarity: int = MIN_SIMILARITY) -> Streets:
+    def find_similar(self, name: Tokens) -> Streets:
         """Return the streets that `name` may misspell. A numbered street has none."""
         stem = create_stem(name)
-        if DIGIT_PATTERN.search(stem):
+        if len(name) > MAX_NAME_TOKEN_COUNT or DIGIT_PATTERN.search(stem):
             return NO_STREETS
-        matches = process.extract(stem, self._stems, scorer=fuzz.ratio, score_cutoff=min_similarity)
+        matches = process.extract(stem, self._stems, scorer=fuzz.ratio, score_cutoff=MIN_SIMILARITY)
         return NO_STREETS.union(*(self._by_stem[match] for match, _, _ in matches))
 
     def find_renamed(self, streets: Streets) -> Streets:

@@ -2,15 +2,17 @@
 
 from collections.abc import Iterator
 
+from rapidfuzz import fuzz
+
 from sidelight.boroughs import Borough
 from sidelight.gazetteer.records import encode_hyphenated_house_number
 from sidelight.geocoding.display import format_street_name
 from sidelight.geocoding.locations import Address
 from sidelight.geocoding.network import AddressRange, Street
-from sidelight.geocoding.normalize import STREET_TYPES, Tokens
+from sidelight.geocoding.normalize import DIRECTIONS, STREET_TYPES, Tokens, tokenize_name
 from sidelight.geocoding.resolvers.match import Match
 from sidelight.geocoding.schemas import Precision
-from sidelight.geocoding.street_index import MAX_NAME_TOKEN_COUNT, StreetIndex, Streets
+from sidelight.geocoding.street_index import MAX_NAME_TOKEN_COUNT, StreetIndex, Streets, create_stem
 from sidelight.geometry import Point, compute_distance_m, interpolate_point, unpack_polyline
 
 # A corner building's number may lie just outside the range of its block.
@@ -26,8 +28,9 @@ def list_house_numbers(text: str, borough: Borough) -> list[tuple[int, str]]:
     plain = (int(first), first)
     if second:
         hyphenated = (encode_hyphenated_house_number(int(first), int(second)), text)
-        # Outside Queens, "12-14" is usually a building with two numbers.
-        return [hyphenated, (int(first + second), text) if borough is Borough.QUEENS else plain]
+        # "12-14" may also be one building with two numbers.
+        is_span = 0 <= int(second) - int(first) <= MAX_HOUSE_NUMBER_GAP
+        return [hyphenated, plain] if is_span else [hyphenated]
     if borough is Borough.QUEENS and len(first) > 2:
         block, house = first[:-2], first[-2:]
         return [(encode_hyphenated_house_number(int(block), int(house)), f"{block}-{house}"), plain]
@@ -39,19 +42,32 @@ def remove_trailing_words(text: Tokens, index: StreetIndex) -> Tokens:
     for count in range(min(len(text), MAX_NAME_TOKEN_COUNT), 0, -1):
         name = text[:count]
         if index.is_complete_name(name) or (name == text and index.find_partial(name)):
-            # In "Broadway Terrace", the type belongs to the name, even if no such street exists.
-            return text if STREET_TYPES.intersection(text[count : count + 1]) else name
+            # "Broadway Terrace" and "Park Ave South" are not Broadway and Park Ave.
+            rest = text[count:]
+            is_other_street = rest and (rest[0] in STREET_TYPES or DIRECTIONS.issuperset(rest))
+            return text if is_other_street else name
     return text
 
 
-def iterate_streets(name: Tokens, index: StreetIndex, *, allow_typos: bool) -> Iterator[Streets]:
+def is_misspelling(name: Tokens, street: Street) -> bool:
+    """No cross street confirms an address, so only the distinctive part of `name` may differ."""
+    street_name = tokenize_name(street.name)
+    stem, street_stem = create_stem(name), create_stem(street_name)
+    return (
+        (STREET_TYPES | DIRECTIONS).intersection(name).issubset(street_name)
+        and stem[:1] == street_stem[:1]
+        and fuzz.ratio(stem, street_stem) >= MIN_SIMILARITY
+    )
+
+
+def iterate_streets(name: Tokens, index: StreetIndex, *, is_lenient: bool) -> Iterator[Streets]:
     if exact := index.find_exact(name):
         yield exact
         yield index.find_renamed(exact)
     elif partial := index.find_partial(name):
         yield partial
-    elif allow_typos:
-        yield index.find_similar(name, MIN_SIMILARITY)
+    elif is_lenient:
+        yield frozenset(each for each in index.find_similar(name) if is_misspelling(name, each))
 
 
 def find_ranges(streets: Streets, number: int, max_gap: int) -> list[tuple[Street, AddressRange]]:
@@ -59,8 +75,7 @@ def find_ranges(streets: Streets, number: int, max_gap: int) -> list[tuple[Stree
     candidates = [
         (street, each)
         for street in streets
-        for each in street.address_ranges
-        if each.first_number - max_gap <= number <= each.last_number + max_gap
+        for each in street.find_address_ranges(number - max_gap, number + max_gap)
     ]
     return sorted(
         candidates,
@@ -93,12 +108,13 @@ def create_matches(
 
 
 def resolve_address(
-    address: Address, borough: Borough, index: StreetIndex, *, allow_typos: bool
+    address: Address, borough: Borough, index: StreetIndex, *, is_lenient: bool
 ) -> list[Match]:
+    """With `is_lenient`, accept a misspelled street and a number just outside its ranges."""
     name = remove_trailing_words(address.street, index)
     numbers = list_house_numbers(address.house_number, borough)
-    for max_gap in (0, MAX_HOUSE_NUMBER_GAP):
-        for streets in iterate_streets(name, index, allow_typos=allow_typos):
+    for max_gap in (0, MAX_HOUSE_NUMBER_GAP) if is_lenient else (0,):
+        for streets in iterate_streets(name, index, is_lenient=is_lenient):
             for number, number_text in numbers:
                 if ranges := find_ranges(streets, number, max_gap):
                     return create_matches(ranges, number, number_text)

@@ -55,7 +55,9 @@ def parse_field_name(facility_name: str) -> FieldName | None:
     return FieldName(section_name, SPORT_CODES[match[1]], normalize_field_number(match[2]))
 
 
-def find_section_points(park: Park, section_name: str, index: StreetIndex) -> Collection[Point]:
+def find_section_points(
+    parks: list[Park], section_name: str, index: StreetIndex
+) -> Collection[Point]:
     """Locate a section by the numbered street, or else the permit areas, named like it."""
     name = remove_generic_words(tokenize_site_name(section_name))
     if not name:
@@ -63,7 +65,12 @@ def find_section_points(park: Park, section_name: str, index: StreetIndex) -> Co
     if name[0].isdigit():
         return collect_nodes(index.find_partial(name[-2:]))
     words = set(name)
-    return [area.point for area_name, area in park.areas_by_name.items() if words <= set(area_name)]
+    return [
+        area.point
+        for park in parks
+        for area_name, area in park.areas_by_name.items()
+        if words.issubset(area_name)
+    ]
 
 
 def find_nearest_field(fields: list[SiteRecord], points: Collection[Point]) -> SiteRecord | None:
@@ -75,16 +82,19 @@ def find_nearest_field(fields: list[SiteRecord], points: Collection[Point]) -> S
     return nearest if nearest and distances_m[nearest] <= MAX_SECTION_DISTANCE_M else None
 
 
-def find_athletic_field(park: Park, name: FieldName, index: StreetIndex) -> SiteRecord | None:
+def find_athletic_field(
+    parks: list[Park], name: FieldName, index: StreetIndex
+) -> SiteRecord | None:
     """Large parks number the fields of each section from 1, so a number may be ambiguous."""
     fields = [
         each
         for code in name.sport_codes
+        for park in parks
         for each in park.athletic_fields
         if each.sport_code == code
     ]
     numbered = [each for each in fields if normalize_field_number(each.name) == name.number]
-    points = find_section_points(park, name.section_name, index)
+    points = find_section_points(parks, name.section_name, index)
     if nearest := find_nearest_field(numbered, points) or find_nearest_field(fields, points):
         return nearest
 
@@ -95,8 +105,11 @@ def find_athletic_field(park: Park, name: FieldName, index: StreetIndex) -> Site
     return candidates[0] if len(groups) == 1 else None
 
 
-def resolve_facility(park: Park, facility_name: str, index: StreetIndex) -> SiteRecord | None:
-    if area := park.areas_by_name.get(tokenize_site_name(facility_name)):
-        return area
+def resolve_facility(parks: list[Park], facility_name: str, index: StreetIndex) -> list[SiteRecord]:
+    """`parks` have one name. A long park may be several properties."""
+    name = tokenize_site_name(facility_name)
+    if areas := [park.areas_by_name[name] for park in parks if name in park.areas_by_name]:
+        return areas
     field_name = parse_field_name(facility_name)
-    return find_athletic_field(park, field_name, index) if field_name else None
+    athletic_field = field_name and find_athletic_field(parks, field_name, index)
+    return [athletic_field] if athletic_field else []

@@ -3,8 +3,6 @@
 from collections import defaultdict
 from collections.abc import Mapping
 
-import shapely
-
 from sidelight.boroughs import Borough
 from sidelight.gazetteer.records import Roadway
 from sidelight.geocoding.display import format_street_name
@@ -15,20 +13,10 @@ from sidelight.geocoding.results import create_result
 from sidelight.geocoding.schemas import GeocodeResult, Precision
 from sidelight.geocoding.street_index import StreetIndex
 from sidelight.geocoding.tracing import Path
-from sidelight.geometry import Polyline, compute_midpoint_bearing_deg, interpolate_point
+from sidelight.geometry import compute_midpoint_bearing_deg, interpolate_point, simplify_polyline
 
-# About two metres.
-SIMPLIFICATION_TOLERANCE_DEG = 0.00002
+SIMPLIFICATION_TOLERANCE_M = 2
 BEARING_RADIUS_M = 50
-
-
-def simplify_path(path: Path) -> Polyline:
-    if len(path.points) == 2:
-        return path.points
-    line = shapely.simplify(
-        shapely.linestrings(path.points), SIMPLIFICATION_TOLERANCE_DEG, preserve_topology=False
-    )
-    return [(lon, lat) for lon, lat in shapely.get_coordinates(line).tolist()]
 
 
 def find_longest_street(segments: list[Segment]) -> Street:
@@ -43,6 +31,8 @@ def find_longest_street(segments: list[Segment]) -> Street:
 
 def find_main_path(paths: list[Path]) -> Path:
     """Return the longest path on the street that carries most of the route."""
+    if len(paths) == 1:
+        return paths[0]
     street = find_longest_street([segment for path in paths for segment in path.segments])
     return max(
         paths,
@@ -87,10 +77,13 @@ def resolve_route(
     main_path = find_main_path(paths)
     other_indexes = [index for other, index in indexes.items() if other is not borough]
     for stretch, match in zip(route.stretches, matches, strict=True):
-        if not match.paths and not match.corner:
+        if not match.paths:
             paths += trace_in_other_borough(stretch, network, other_indexes)
 
-    polylines = [simplify_path(path) for path in remove_covered_paths([main_path, *paths])]
+    polylines = [
+        simplify_polyline(path.points, SIMPLIFICATION_TOLERANCE_M)
+        for path in remove_covered_paths([main_path, *paths])
+    ]
     return create_result(
         interpolate_point(polylines[0], 0.5),
         Precision.STREET,

@@ -8,7 +8,12 @@ from sidelight.geocoding.locations import Site
 from sidelight.geocoding.resolvers.facility import resolve_facility
 from sidelight.geocoding.resolvers.match import Match
 from sidelight.geocoding.schemas import Precision
-from sidelight.geocoding.site_index import NamedSite, SiteIndex, tokenize_site_name
+from sidelight.geocoding.site_index import (
+    NamedSite,
+    SiteIndex,
+    remove_generic_words,
+    tokenize_site_name,
+)
 from sidelight.geocoding.street_index import StreetIndex
 from sidelight.geometry import cluster_points
 
@@ -28,19 +33,14 @@ def create_matches(records: list[SiteRecord]) -> list[Match]:
     return [Match(record.point, PRECISIONS[record.type], record.name) for record in records]
 
 
-def find_permitted_sites(name: str, borough: Borough, index: SiteIndex) -> list[NamedSite]:
-    """Look up the name before a colon, which is known to be that of a park or plaza."""
-    return (
-        index.find_sites(name, borough)
-        or index.find_similar_sites(name, borough)
-        # A park on a borough line is booked by either borough.
-        or [
-            site
-            for other in Borough
-            for site in index.find_sites(name, other)
-            if site.record.type is not SiteType.PERMIT_AREA
-        ]
-    )
+def find_named_sites(site: Site, borough: Borough, index: SiteIndex) -> list[NamedSite]:
+    if sites := index.find_sites(site.name, borough):
+        return sites
+    # "Astoria" alone is a neighborhood, but "Union Square" and "Astoria: Lawn" are parks.
+    word_count = len(remove_generic_words(tokenize_site_name(site.name)))
+    if site.facility_name or word_count > 1:
+        return index.find_similar_sites(site.name, borough)
+    return []
 
 
 def resolve_site(
@@ -57,14 +57,15 @@ def resolve_site(
         if tokenize_site_name(area.record.name) == facility_name:
             return create_matches([area.record])
 
-    if site.facility_name:
-        sites = find_permitted_sites(site.name, borough, index)
-    else:
-        sites = index.find_sites(site.name, borough)
+    sites = find_named_sites(site, borough, index)
+    if not sites:
+        # A park on a borough line is booked by either borough. The facility confirms the park.
+        parks = [each.park for other in Borough for each in index.find_sites(site.name, other)]
+        return create_matches(resolve_facility(parks, site.facility_name, street_index))
+
     parks = [each.park for each in sites]
-    facilities = (resolve_facility(park, site.facility_name, street_index) for park in parks)
     return create_matches(
-        list(filter(None, facilities))
+        resolve_facility(parks, site.facility_name, street_index)
         or [area.record for area in areas if area.park in parks][:1]
         # Of several parks with one name, permits are for those that have permit areas.
         or [each.record for each in sites if each.park.areas_by_name]

@@ -1,0 +1,23 @@
+import { expect, type Page } from '@playwright/test';
+
+import { getRows, launchApp, test } from './support/app';
+
+async function pressButtons(page: Page, ...names: string[]) {
+  for (const name of names) await page.getByRole('button', { name }).click();
+}
+
+test('onboarding shows on the first launch only', async ({ page }) => {
+  await launchApp(page, { onboarded: false });
+  await pressButtons(page, 'Get started', 'Not now', 'Not now');
+  await expect(getRows(page).first()).toBeVisible();
+
+  await launchApp(page, { onboarded: false });
+  await expect(getRows(page).first()).toBeVisible();
+});
+
+test('a denied location permission still leads to Today', async ({ page }) => {
+  await launchApp(page, { onboarded: false, location: 'denied' });
+  await pressButtons(page, 'Get started', 'Use my location', 'Turn on notifications');
+
+  await expect(getRows(page).first()).toContainText('—');
+});

@@ -1,0 +1,33 @@
+import { useAtomValue } from 'jotai';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { is24HourAtom } from '@/atoms/clockAtoms';
+import { NotificationPreview } from '@/components/previews/NotificationPreview';
+import { AppText } from '@/components/text/AppText';
+import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
+import { getClockParts } from '@/lib/time/formatTime';
+
+/** A lock screen at the time of the morning brief. */
+export function BriefPreview(): ReactElement {
+  const { digits } = getClockParts(DEFAULT_SETTINGS.briefMinuteOfDay, useAtomValue(is24HourAtom));
+
+  return (
+    <View className="grow justify-between gap-10 p-4">
+      <AppText
+        aria-hidden
+        variant="display"
+        color="on-sky"
+        allowFontScaling={false}
+        className="text-center"
+        style={{ fontSize: 76, lineHeight: 92 }}
+      >
+        {digits}
+      </AppText>
+      <NotificationPreview
+        title="24 assignments today"
+        body={'96 · Fifth Avenue Parade\n88 · Night Market Festival\n79 · Feast Day Procession'}
+      />
+    </View>
+  );
+}

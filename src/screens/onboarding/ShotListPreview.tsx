@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { ScoreMark } from '@/components/assignments/ScoreMark';
+import { AppIcon } from '@/components/icons/AppIcon';
+import { CATEGORY_ICONS } from '@/components/icons/categoryIcons';
+import { AppText } from '@/components/text/AppText';
+import { IconText } from '@/components/text/IconText';
+import { TimeText } from '@/components/text/TimeText';
+
+export function ShotListPreview(): ReactElement {
+  return (
+    <View className="grow justify-between gap-24 p-4">
+      <View className="flex-row items-center justify-center gap-2.5">
+        <AppIcon size={32} />
+        <AppText variant="headline" color="on-sky" allowFontScaling={false}>
+          Sidelight
+        </AppText>
+      </View>
+      <View
+        accessible
+        role="img"
+        accessibilityLabel="Example assignment: a parade in Manhattan that scores 96, with 40 minutes of golden hour"
+        className="flex-row gap-2 rounded-[22px] bg-surface py-3 pl-3 pr-4"
+      >
+        <ScoreMark score={96} isDimmed={false} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <AppText variant="rowName">Fifth Avenue Parade</AppText>
+            <TimeText minuteOfDay={16 * 60} />
+          </View>
+          <IconText icon={CATEGORY_ICONS.parade}>Parade · Manhattan · 2.4 km</IconText>
+          <IconText icon="weather-sunset" variant="chip" color="golden">
+            40 min of golden hour
+          </IconText>
+        </View>
+      </View>
+    </View>
+  );
+}

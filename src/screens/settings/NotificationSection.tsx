@@ -1,0 +1,55 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { settingsAtom, updateSettingsAtom } from '@/atoms/settingsAtoms';
+import { Notice } from '@/components/feedback/Notice';
+import { FormGroup } from '@/components/forms/FormGroup';
+import { useRuntime } from '@/hooks/useRuntime';
+
+import { DailyNotificationRows } from './DailyNotificationRows';
+import type { NotificationAccess } from './useNotificationAccess';
+
+export function NotificationSection({ access }: { access: NotificationAccess }): ReactElement {
+  const { scheduler } = useRuntime().services;
+  const settings = useAtomValue(settingsAtom);
+  const updateSettings = useSetAtom(updateSettingsAtom);
+
+  const isGranted = access.permission === 'granted';
+
+  return (
+    <View className="gap-3">
+      <FormGroup
+        title="Notifications"
+        footer="The day’s top three, and a reminder before each starred shoot. Times are New York time."
+      >
+        <DailyNotificationRows
+          label="Morning brief"
+          icon="weather-sunset-up"
+          access={access}
+          isOn={isGranted && settings.isBriefOn}
+          minuteOfDay={settings.briefMinuteOfDay}
+          onChange={(isBriefOn) => updateSettings({ isBriefOn })}
+          onTimeChange={(briefMinuteOfDay) => updateSettings({ briefMinuteOfDay })}
+        />
+        <DailyNotificationRows
+          label="Day-before reminder"
+          icon="bell-outline"
+          access={access}
+          isOn={isGranted && settings.isReminderOn}
+          minuteOfDay={settings.reminderMinuteOfDay}
+          onChange={(isReminderOn) => updateSettings({ isReminderOn })}
+          onTimeChange={(reminderMinuteOfDay) => updateSettings({ reminderMinuteOfDay })}
+        />
+      </FormGroup>
+      {isGranted && !access.canScheduleExactly && (
+        <Notice
+          icon="clock-alert-outline"
+          title="Notifications may arrive late"
+          message="Android can hold them for an hour or more until you allow alarms and reminders."
+          action={{ label: 'Allow', onPress: scheduler.openExactAlarmSettings }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,2 +1,76 @@
+import { type Geocode, type GeocodeQuery, getLocationId } from '@/lib/geo/geocode';
+import { DAY_MS } from '@/lib/time/duration';
+import { listWeekDates } from '@/lib/time/isoDate';
+import { getIsoDate } from '@/lib/time/newYorkTime';
+import { GEOCODE_BUCKET_COUNT } from '@/storage/geocodeStorage';
+import { createTimeSlicer, type TimeSlicer } from '@/utils/timeSlicer';
+
 import type { TaskContext } from './taskContext';
-export async function geocodeAssignments(_context: TaskContext): Promise<void> {}
+
+/** Small enough that parsing and saving one response does not block the JavaScript thread. */
+export const BATCH_QUERY_COUNT = 100;
+const FAILURE_RETRY_MS = 7 * DAY_MS;
+/** A result that nothing uses is kept until it is this old, as many events return monthly. */
+const RETENTION_MS = 45 * DAY_MS;
+
+type Run = TaskContext & { nowMs: number; slicer: TimeSlicer; usedLocationIds: Set<string> };
+
+function isGeocodeDue(geocode: Geocode, nowMs: number): boolean {
+  if (geocode.status === 'failed') return nowMs - geocode.failedAtMs >= FAILURE_RETRY_MS;
+  return geocode.status === 'pending';
+}
+
+/** Geocodes the due locations among `queries` that this run has not met yet. */
+async function geocodeQueries(run: Run, queries: GeocodeQuery[]): Promise<void> {
+  const { services, storage, nowMs, slicer, usedLocationIds } = run;
+  const dueQueries: GeocodeQuery[] = [];
+  await slicer.mapItems(queries, (query) => {
+    const locationId = getLocationId(query);
+    if (usedLocationIds.has(locationId)) return;
+    usedLocationIds.add(locationId);
+    if (isGeocodeDue(storage.geocodes.read(query), nowMs)) dueQueries.push(query);
+  });
+
+  for (let offset = 0; offset < dueQueries.length; offset += BATCH_QUERY_COUNT) {
+    const batch = dueQueries.slice(offset, offset + BATCH_QUERY_COUNT);
+    const results = await services.geocoder.geocodeLocations(batch);
+    await slicer.yieldIfDue();
+    const answers = batch.map((location, index) => ({ location, result: results[index] ?? null }));
+    storage.geocodes.save(answers, nowMs);
+  }
+  await slicer.yieldIfDue();
+}
+
+async function pruneGeocodes({ storage, nowMs, slicer, usedLocationIds }: Run): Promise<void> {
+  const bucketIndexes = Array.from({ length: GEOCODE_BUCKET_COUNT }, (_, index) => index);
+  await slicer.mapItems(bucketIndexes, (bucketIndex) =>
+    storage.geocodes.pruneBucket(bucketIndex, usedLocationIds, nowMs - RETENTION_MS),
+  );
+}
+
+/**
+ * Geocodes the listed assignments from today onwards, then the plan, then the routine permits.
+ * It rejects when the geocoder does; saved batches stay and the other locations remain pending.
+ */
+export async function geocodeAssignments(context: TaskContext): Promise<void> {
+  const { permits, plan, geocodes } = context.storage;
+  const nowMs = context.services.clock.getNowMs();
+  const dates = listWeekDates(getIsoDate(nowMs));
+  const fetchedAtMs = permits.manifest.read()?.fetchedAtMs ?? null;
+  const run: Run = { ...context, nowMs, slicer: createTimeSlicer(), usedLocationIds: new Set() };
+
+  for (const date of dates) await geocodeQueries(run, permits.readListed(date));
+  await geocodeQueries(
+    run,
+    plan.read().map((item) => item.assignment),
+  );
+
+  // Routine permits are most of a week, so they are decoded once a refresh, not at each launch.
+  if (fetchedAtMs === null || fetchedAtMs === geocodes.completedFetchMs.read()) return;
+  for (const date of dates) await geocodeQueries(run, permits.readRoutine(date));
+
+  // A refresh during this run may use results that the run has not met; its own run prunes.
+  if (fetchedAtMs !== permits.manifest.read()?.fetchedAtMs) return;
+  await pruneGeocodes(run);
+  geocodes.completedFetchMs.write(fetchedAtMs);
+}

@@ -1,14 +1,21 @@
+import type { Coordinates } from '@/lib/geo/coordinates';
 import type { PermissionStatus } from '@/lib/permissionStatus';
 import type { DeviceLocation } from '@/services/location/deviceLocation';
 
-const WALL_STREET = { lat: 40.7069, lon: -74.0113 };
+export const FAKE_POSITION: Coordinates = { lat: 40.7069, lon: -74.0113 };
 
-/** Scenario: `location=granted` or `location=denied`; otherwise a request is granted. */
+/**
+ * Scenario: `location=granted` or `location=denied`; otherwise a request is granted.
+ * `gps=timeout` fails each fix, and `gps=pending` never answers.
+ */
 export function createFakeLocation(scenario: URLSearchParams): DeviceLocation {
   let permission = (scenario.get('location') ?? 'undetermined') as PermissionStatus;
   return {
     getPermission: async () => permission,
     requestPermission: async () => (permission = permission === 'denied' ? 'denied' : 'granted'),
-    getPosition: async () => WALL_STREET,
+    async getPosition() {
+      if (scenario.get('gps') === 'timeout') throw new Error('The scenario has no position fix');
+      return scenario.get('gps') === 'pending' ? new Promise(() => {}) : FAKE_POSITION;
+    },
   };
 }

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { KitItemId } from './kit/kitItems';
 import type { IsoDate } from './time/isoDate';
 
 export type AssignmentRouteParams = { id: string; date: IsoDate };
@@ -18,7 +19,7 @@ export type RootStackParamList = {
   Search: undefined;
   Detail: AssignmentRouteParams;
   Share: AssignmentRouteParams;
-  KitItem: { id: string };
+  KitItem: { id: KitItemId };
   Paywall: undefined;
   About: undefined;
   Legal: { document: 'terms' | 'privacy' };

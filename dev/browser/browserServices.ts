@@ -16,6 +16,7 @@ import { createFixturePermitFetcher } from '../fixturePermitFetcher';
 import { applyScenario, createScenarioClock, getDevApiUrl } from '../scenario';
 import { createBrowserConnectivity } from './browserConnectivity';
 import { BrowserTimePicker } from './BrowserTimePicker';
+import { emulateFontScale } from './emulateFontScale';
 import { createSvgMaps } from './svgMaps';
 
 /** Stand-ins for everything native, in the scenario of the page's query string. */
@@ -24,6 +25,7 @@ export function createDevServices(): Services {
   const apiUrl = scenario.get('api') ?? getDevApiUrl(location.hostname);
   const portalUrl = scenario.get('portal') ?? process.env.EXPO_PUBLIC_OPEN_DATA_URL;
   const clock = createScenarioClock(scenario, deviceClock);
+  if (scenario.has('fontScale')) emulateFontScale(Number(scenario.get('fontScale')));
 
   const services = applyScenario(scenario, {
     billing: createFakeBilling(scenario, clock),

@@ -5,6 +5,7 @@ import { Touchable } from '@/components/buttons/Touchable';
 import { Icon } from '@/components/icons/Icon';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { MAX_FONT_SCALE } from '@/lib/theme/layout';
+import { TEXT_STYLES } from '@/lib/theme/typography';
 
 type SearchFieldProps = TextInputProps & {
   accessibilityLabel: string;
@@ -25,7 +26,8 @@ export function SearchField(inputProps: SearchFieldProps): ReactElement {
         returnKeyType="search"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondary}
-        className="min-h-11 min-w-0 flex-1 text-[16px] text-label outline-none"
+        className="min-h-11 min-w-0 flex-1 text-label outline-none"
+        style={{ fontSize: TEXT_STYLES.body.fontSize }}
         {...inputProps}
       />
       {inputProps.value !== '' && (

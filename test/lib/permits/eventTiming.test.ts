@@ -1,0 +1,26 @@
+import { formatEventTimes, getEventPhase } from '@/lib/permits/eventTiming';
+
+function buildTimes(start: string, end: string | null) {
+  const parseTime = (time: string) => Date.parse(`2027-06-${time}-04:00`);
+  return { startMs: parseTime(start), endMs: end === null ? null : parseTime(end) };
+}
+
+test.each([
+  ['13T12:00', '13T20:30', '12:00 – 20:30'],
+  ['13T12:00', null, 'from 12:00'],
+  ['13T22:00', '14T02:00', '22:00 – 02:00'],
+  ['12T09:00', '15T18:00', 'Jun 12, 09:00 – Jun 15, 18:00'],
+])('%s to %s reads "%s" on the 13th', (start, end, expected) => {
+  expect(formatEventTimes(buildTimes(start, end), '2027-06-13', true)).toBe(expected);
+});
+
+test.each([
+  ['13T13:00', '13T14:00', 'upcoming'],
+  ['13T12:00', '13T14:00', 'running'],
+  ['13T10:00', '13T12:00', 'ended'],
+  ['13T10:00', null, 'started'],
+])('%s to %s is %s at noon', (start, end, expected) => {
+  expect(getEventPhase(buildTimes(start, end), Date.parse('2027-06-13T12:00-04:00'))).toBe(
+    expected,
+  );
+});

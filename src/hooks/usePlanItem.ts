@@ -14,6 +14,7 @@ const SAVE_ERROR_MESSAGE = 'Couldn’t update your plan. Your phone may be out o
 type PlanItemControls = {
   planItem: PlanItem | undefined;
   handleTogglePlanned: () => void;
+  handleRemove: () => void;
   /** Adds the assignment to the plan if it is not there. Throws when the write fails. */
   saveNote: (note: string) => void;
 };
@@ -51,7 +52,14 @@ export function usePlanItem(assignment: Assignment): PlanItemControls {
     storage.plan.save(newItem ? appendNote(newItem, item.note) : item);
   }
 
-  function removeItem(item: PlanItem): void {
+  function addItem(): void {
+    if (!readItem()) saveNote('');
+  }
+
+  function removeItem(): void {
+    const item = readItem();
+    if (!item) return;
+
     storage.plan.remove(item.id);
     setToast({
       message: item.note === '' ? 'Removed from plan' : 'Removed from plan, with its note',
@@ -59,11 +67,15 @@ export function usePlanItem(assignment: Assignment): PlanItemControls {
     });
   }
 
-  function handleTogglePlanned(): void {
-    const item = readItem();
+  function handleChange(write: () => void): void {
     void impactAsync(ImpactFeedbackStyle.Light);
-    writeWithRetry(() => (item ? removeItem(item) : saveNote(readItem()?.note ?? '')));
+    writeWithRetry(write);
   }
 
-  return { planItem, handleTogglePlanned, saveNote };
+  return {
+    planItem,
+    handleTogglePlanned: () => handleChange(readItem() ? removeItem : addItem),
+    handleRemove: () => handleChange(removeItem),
+    saveNote,
+  };
 }

@@ -21,7 +21,7 @@ const planItemSchema = z.object({
   id: z.string(),
   note: z.string(),
   createdAtMs: z.number(),
-  starredTimes: z.optional(z.object(eventTimesShape)),
+  starredPermit: z.optional(z.object({ ...eventTimesShape, id: z.string() })),
   assignment: z.object({
     ...eventTimesShape,
     id: z.string(),

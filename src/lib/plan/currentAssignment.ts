@@ -1,7 +1,7 @@
 import { type Assignment, hasAssignmentId } from '@/lib/permits/assignment';
 import type { IsoDate } from '@/lib/time/isoDate';
 
-import { isSameEvent, type PlanItem } from './planItem';
+import { getStarredPermit, isSameEvent, type PlanItem } from './planItem';
 
 export type PermitReader = {
   readListed: (date: IsoDate) => Assignment[];
@@ -17,13 +17,15 @@ export function findCachedAssignment(
   return readListed(date).find(isMatch) ?? readRoutine(date).find(isMatch);
 }
 
-/** The cached assignment that holds the item's own permit, or else one of its aliases. */
+/** The cached assignment that holds the starred permit, or else another permit of its event. */
 export function findCurrentAssignment(
-  { assignment: copy }: PlanItem,
+  item: PlanItem,
   permits: PermitReader,
 ): Assignment | undefined {
+  const { date } = item.assignment;
+  const { id } = getStarredPermit(item);
   return (
-    findCachedAssignment(permits, copy.date, (cached) => hasAssignmentId(cached, copy.id)) ??
-    findCachedAssignment(permits, copy.date, (cached) => isSameEvent(cached, copy))
+    findCachedAssignment(permits, date, (cached) => hasAssignmentId(cached, id)) ??
+    findCachedAssignment(permits, date, (cached) => isSameEvent(cached, item.assignment))
   );
 }

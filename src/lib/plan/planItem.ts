@@ -2,12 +2,14 @@ import { type Assignment, type EventTimes, hasAssignmentId } from '@/lib/permits
 
 export const NOTE_MAX_LENGTH = 500;
 
+export type StarredPermit = EventTimes & { id: string };
+
 export type PlanItem = {
   id: string;
   /** The latest known copy of the assignment, so that the item outlives the permit cache. */
   assignment: Assignment;
-  /** The times when the item was created. Absent while `assignment` is the original copy. */
-  starredTimes?: EventTimes;
+  /** The assignment's id and times when starred. Absent while `assignment` is the first copy. */
+  starredPermit?: StarredPermit;
   note: string;
   createdAtMs: number;
 };
@@ -23,8 +25,9 @@ export function findPlanItem(items: PlanItem[], assignment: Assignment): PlanIte
   return items.find((item) => isSameEvent(assignment, item.assignment));
 }
 
-export function getStarredTimes({ starredTimes, assignment }: PlanItem): EventTimes {
-  return starredTimes ?? { startMs: assignment.startMs, endMs: assignment.endMs };
+export function getStarredPermit(item: PlanItem): StarredPermit {
+  const { id, startMs, endMs } = item.starredPermit ?? item.assignment;
+  return { id, startMs, endMs };
 }
 
 /** `item` with `note` appended to its own. Idempotent, and may exceed `NOTE_MAX_LENGTH`. */

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+
+export function EmptyPlan(): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <View className="pb-6 pt-24">
+      <EmptyState
+        icon="star-outline"
+        title="Star an assignment to plan your day."
+        message="Your plan keeps your notes, works offline and tells you when shoots overlap or change."
+        action={{
+          label: 'Browse assignments',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Today' }),
+        }}
+      />
+    </View>
+  );
+}

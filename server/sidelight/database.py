@@ -22,11 +22,14 @@ class Base(DeclarativeBase):
     )
 
 
-def create_database_engine(database_url: MySQLDsn) -> Engine:
+def create_database_engine(database_url: MySQLDsn, read_timeout_seconds: int = 300) -> Engine:
     """Create a PyMySQL engine. It opens no connection until its first use."""
     return create_engine(
         make_url(str(database_url)).set(drivername="mysql+pymysql"),
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "read_timeout": read_timeout_seconds,
+        },
         hide_parameters=True,
         pool_pre_ping=True,
     )

@@ -4,7 +4,7 @@ from typing import Literal
 
 from fastapi import APIRouter, Request
 from sqlalchemy import select
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import SQLAlchemyError
 
 from sidelight.database import EngineDependency
 from sidelight.errors import ServiceUnavailableError, describe_errors
@@ -30,7 +30,7 @@ def get_readiness(engine: EngineDependency, request: Request) -> HealthResponse:
     try:
         with engine.connect() as connection:
             connection.execute(select(1))
-    except DBAPIError as error:
+    except SQLAlchemyError as error:
         raise ServiceUnavailableError("The database is unreachable.") from error
     get_geocoder(request)
     return HealthResponse(status="ok")

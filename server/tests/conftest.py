@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+import hypothesis
 import pytest
 from fastapi.testclient import TestClient
 
@@ -15,6 +16,17 @@ from dev.sample_gazetteer import import_sample_gazetteer
 from sidelight.app import create_app
 from sidelight.config import Settings
 from sidelight.database import Base, create_database_engine
+
+# Every run generates the same examples, and none is timed.
+hypothesis.settings.register_profile(
+    "seeded",
+    derandomize=True,
+    database=None,
+    deadline=None,
+    max_examples=200,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session")

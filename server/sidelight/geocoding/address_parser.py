@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from sidelight.boroughs import Borough
+from sidelight.boroughs import Borough, find_zip_code_borough
 from sidelight.geocoding.normalize import fold_text
 
 BOROUGHS_BY_NAME = {
@@ -17,13 +17,6 @@ BOROUGHS_BY_NAME = {
     "BX": Borough.BRONX,
     "STATEN ISLAND": Borough.STATEN_ISLAND,
     "SI": Borough.STATEN_ISLAND,
-}
-BOROUGHS_BY_ZIP_PREFIX = {
-    **dict.fromkeys(("100", "101", "102"), Borough.MANHATTAN),
-    "103": Borough.STATEN_ISLAND,
-    "104": Borough.BRONX,
-    "112": Borough.BROOKLYN,
-    **dict.fromkeys(("110", "111", "113", "114", "116"), Borough.QUEENS),
 }
 
 MAX_SUFFIX_LENGTH = 36
@@ -72,6 +65,6 @@ def parse_typed_address(typed_text: str) -> TypedAddress:
     elif borough_match:
         boroughs = (BOROUGHS_BY_NAME[borough_match[1]],)
     elif zip_match:
-        zip_borough = BOROUGHS_BY_ZIP_PREFIX.get(zip_match[1][:3])
+        zip_borough = find_zip_code_borough(zip_match[1])
         boroughs = (zip_borough,) if zip_borough else ()
     return TypedAddress(text, boroughs, zip_match[1] if zip_match else None)

@@ -38,7 +38,13 @@ STREET_ALIASES: dict[Borough, tuple[tuple[str, ...], ...]] = {
         ("Robert F Kennedy Bridge", "RFK Bridge", "Triborough Bridge"),
     ),
     Borough.BRONX: (
-        ("University Ave", "Dr Martin Luther King Jr Blvd", "Martin Luther King Blvd", "MLK Blvd"),
+        (
+            "University Ave",
+            "Dr Martin Luther King Jr Blvd",
+            "Martin Luther King Blvd",
+            "Dr MLK Blvd",
+            "MLK Blvd",
+        ),
         ("Grand Concourse", "Grand Blvd and Concourse"),
         ("Edward L Grant Hwy", "E L Grant Hwy", "Grant Hwy"),
         ("Rev James A Polite Ave", "Rev James Polite Ave", "Stebbins Ave"),

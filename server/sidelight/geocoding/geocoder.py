@@ -1,7 +1,7 @@
 """The geocoder: parses a text and passes each reading to the resolver of its type."""
 
 from collections.abc import Iterable, Sequence
-from itertools import product
+from itertools import islice, product
 
 from sidelight.boroughs import Borough
 from sidelight.gazetteer.records import SegmentRecord, SiteRecord
@@ -21,6 +21,7 @@ from sidelight.geocoding.site_index import SiteIndex
 from sidelight.geocoding.street_index import StreetIndex
 
 MAX_CANDIDATE_COUNT = 10
+MAX_READING_COUNT = 20
 
 
 class Geocoder:
@@ -55,9 +56,9 @@ class Geocoder:
             if borough not in typed_address.boroughs:
                 return None
             text = typed_address.text
-        for location in parse_locations(text):
+        for location in islice(parse_locations(text), MAX_READING_COUNT):
             if isinstance(location, Route):
-                if result := resolve_route(location, borough, self._network, self._street_indexes):
+                if result := self._resolve_route(location, borough):
                     return result
                 continue
             matches = self._find_matches(location, borough, facility_ids, is_lenient=True)
@@ -68,7 +69,7 @@ class Geocoder:
     def find_candidates(self, text: str) -> list[AddressCandidate]:
         """Return the locations of the first reading of `text` that has any, in all boroughs."""
         typed_address = parse_typed_address(text)
-        locations = parse_locations(typed_address.text)
+        locations = islice(parse_locations(typed_address.text), MAX_READING_COUNT)
         for is_lenient, location in product((False, True), locations):
             if isinstance(location, Route):
                 continue
@@ -87,6 +88,14 @@ class Geocoder:
                     for each in (zip_matches or matches)[:MAX_CANDIDATE_COUNT]
                 ]
         return []
+
+    def _resolve_route(self, route: Route, borough: Borough) -> GeocodeResult | None:
+        stretches = tuple(
+            stretch
+            for stretch in route.stretches
+            if not self._site_index.find_areas(stretch.facility_name, borough)
+        )
+        return resolve_route(Route(stretches), borough, self._network, self._street_indexes)
 
     def _find_matches(
         self,

@@ -7,11 +7,15 @@ from sidelight.geocoding.normalize import Tokens
 
 @dataclass(frozen=True, slots=True)
 class Stretch:
-    """Part of a street. `street` may start with other words, such as the name of a plaza."""
+    """Part of a street. `street` may start with other words, such as the name of a plaza.
+
+    `facility_name` is the text after a colon, which may instead be the name of a permit area.
+    """
 
     street: Tokens
     from_street: Tokens
     to_street: Tokens
+    facility_name: str = ""
 
 
 @dataclass(frozen=True, slots=True)

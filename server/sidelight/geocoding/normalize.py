@@ -51,6 +51,7 @@ ABBREVIATIONS_BY_WORD = {
     "HILL": "HL",
     "ISLAND": "IS ISL",
     "LAKE": "LK",
+    "MONSIGNOR": "MSGR",
     "MOUNT": "MT",
     "PARK": "PK",
     "PLAYGROUND": "PLGD",

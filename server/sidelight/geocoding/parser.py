@@ -25,7 +25,10 @@ def parse_stretch(text: str) -> Stretch | None:
         return None
     from_street, to_street = map(tokenize_name, cross_names)
     return Stretch(
-        tokenize_name(street_parts[-1]), complete_street_type(from_street, to_street), to_street
+        tokenize_name(street_parts[-1]),
+        complete_street_type(from_street, to_street),
+        to_street,
+        text.partition(":")[2].strip(),
     )
 
 

@@ -27,6 +27,7 @@ def suspend_garbage_collection() -> Iterator[None]:
         yield
     finally:
         gc.enable()
+        gc.collect()
 
 
 class GeocoderProvider:

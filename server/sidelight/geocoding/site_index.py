@@ -136,6 +136,9 @@ class SiteIndex:
     def find_area(self, facility_id: str) -> NamedSite | None:
         return self._areas_by_facility_id.get(facility_id)
 
+    def find_areas(self, name: str, borough: Borough) -> list[NamedSite]:
+        return self._area_names[borough].find_sites(tokenize_site_name(name)) if name else []
+
     def find_sites(self, name: str, borough: Borough) -> list[NamedSite]:
         """Return the parks, or else the permit areas, that have `name`."""
         parts = split_name(name)
@@ -147,7 +150,8 @@ class SiteIndex:
 
     def find_similar_sites(self, name: str, borough: Borough) -> list[NamedSite]:
         """Return the parks that have a variant of `name`, such as "X Park" for "X Playground"."""
-        for part in split_name(name):
+        # "A Park and B Beach" is booked as one park.
+        for part in (*split_name(name), tokenize_site_name(name.partition(" AND ")[0])):
             if sites := self._park_stems[borough].find_sites(remove_generic_words(part)):
                 return sites
         return self._park_names[borough].find_variant_sites(tokenize_site_name(name))

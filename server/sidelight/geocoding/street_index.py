@@ -126,6 +126,10 @@ class StreetIndex:
         matches = process.extract(stem, self._stems, scorer=fuzz.ratio, score_cutoff=MIN_SIMILARITY)
         return NO_STREETS.union(*(self._by_stem[match] for match, _, _ in matches))
 
+    def find_across_border(self, name: Tokens) -> Streets:
+        """Return the streets of that name in other boroughs that touch this one."""
+        return self._border_streets_by_key.get(create_key(name), NO_STREETS)
+
     def find_renamed(self, streets: Streets) -> Streets:
         """Return the streets that share a street code, and so house numbers, with `streets`."""
         codes = {code for street in streets for code in street.codes}
@@ -142,7 +146,7 @@ class StreetIndex:
             yield exact
         related = self.add_continuations(
             self.find_partial(name) or self.find_partial(remove_trailing_direction(name))
-        ) | self._border_streets_by_key.get(create_key(name), NO_STREETS)
+        ) | self.find_across_border(name)
         if related != exact:
             yield related
         similar = self.add_continuations(self.find_similar(name))
@@ -151,4 +155,5 @@ class StreetIndex:
 
     def is_complete_name(self, name: Tokens) -> bool:
         """Return whether `name` names a street and omits at most its direction."""
-        return bool(self.find_exact(name) or (name[-1] in STREET_TYPES and self.find_partial(name)))
+        has_type = remove_street_type(name) != name
+        return bool(self.find_exact(name) or (has_type and self.find_partial(name)))

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 
 from rapidfuzz import fuzz
 
-from sidelight.boroughs import Borough
+from sidelight.boroughs import Borough, find_zip_code_borough
 from sidelight.gazetteer.records import encode_hyphenated_house_number
 from sidelight.geocoding.display import format_street_name
 from sidelight.geocoding.locations import Address
@@ -30,7 +30,12 @@ def list_house_numbers(text: str, borough: Borough) -> list[tuple[int, str]]:
         hyphenated = (encode_hyphenated_house_number(int(first), int(second)), text)
         # "12-14" may also be one building with two numbers.
         is_span = 0 <= int(second) - int(first) <= MAX_HOUSE_NUMBER_GAP
-        return [hyphenated, plain] if is_span else [hyphenated]
+        if is_span:
+            return [hyphenated, plain]
+        # Near Brooklyn, the centerline writes Queens numbers without the hyphen.
+        return (
+            [hyphenated, (int(first + second), text)] if borough is Borough.QUEENS else [hyphenated]
+        )
     if borough is Borough.QUEENS and len(first) > 2:
         block, house = first[:-2], first[-2:]
         return [(encode_hyphenated_house_number(int(block), int(house)), f"{block}-{house}"), plain]
@@ -107,6 +112,15 @@ def create_matches(
     return matches
 
 
+def find_postal_matches(
+    name: Tokens, number: int, number_text: str, borough: Borough, index: StreetIndex
+) -> list[Match]:
+    """Marble Hill, for example, is in Manhattan but has Bronx postal addresses."""
+    ranges = find_ranges(index.find_across_border(name), number, max_gap=0)
+    matches = create_matches(ranges, number, number_text)
+    return [each for each in matches if find_zip_code_borough(each.zip_code or "") is borough]
+
+
 def resolve_address(
     address: Address, borough: Borough, index: StreetIndex, *, is_lenient: bool
 ) -> list[Match]:
@@ -118,4 +132,4 @@ def resolve_address(
             for number, number_text in numbers:
                 if ranges := find_ranges(streets, number, max_gap):
                     return create_matches(ranges, number, number_text)
-    return []
+    return find_postal_matches(name, *numbers[0], borough, index) if is_lenient else []

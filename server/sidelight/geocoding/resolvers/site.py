@@ -36,11 +36,16 @@ def create_matches(records: list[SiteRecord]) -> list[Match]:
 def find_named_sites(site: Site, borough: Borough, index: SiteIndex) -> list[NamedSite]:
     if sites := index.find_sites(site.name, borough):
         return sites
+    words = set(remove_generic_words(tokenize_site_name(site.name)))
     # "Astoria" alone is a neighborhood, but "Union Square" and "Astoria: Lawn" are parks.
-    word_count = len(remove_generic_words(tokenize_site_name(site.name)))
-    if site.facility_name or word_count > 1:
-        return index.find_similar_sites(site.name, borough)
-    return []
+    if not site.facility_name and len(words) < 2:
+        return []
+    # The exact name of a permit area confirms a park that has most of the words.
+    return index.find_similar_sites(site.name, borough) or [
+        area
+        for area in index.find_areas(site.facility_name, borough)
+        if len(words.intersection(tokenize_site_name(area.park.record.name))) * 2 >= len(words) > 0
+    ]
 
 
 def resolve_site(

@@ -68,7 +68,11 @@ const RELIGIOUS_NAME_RULES: NameRule[] = [
 const NEIGHBORHOOD_NAME_RULES: NameRule[] = [[vocabulary.NEIGHBORHOOD_TERMS, 'other']];
 
 const TYPE_RULES: [eventTypes: string[], rule: TypeRule][] = [
-  [['special event'], { category: 'other', nameRules: GENERAL_NAME_RULES, isOpenBooking: true }],
+  // The empty key is a row without a type.
+  [
+    ['special event', ''],
+    { category: 'other', nameRules: GENERAL_NAME_RULES, isOpenBooking: true },
+  ],
   [['street event'], { category: 'other', nameRules: STREET_NAME_RULES, isOpenBooking: true }],
   [['plaza event', 'plaza partner event'], { category: 'other', nameRules: GENERAL_NAME_RULES }],
   [

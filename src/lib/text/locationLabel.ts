@@ -111,7 +111,10 @@ export function createLocationLabeler(): (locationText: string) => string {
 
   return memoize((locationText) => {
     const entries = [...new Set(locationText.split(',').map((entry) => entry.trim()))];
-    const sites = entries.filter((entry) => entry.includes(':')).map(parseSite);
+    const sites = entries
+      .filter((entry) => entry.includes(':'))
+      .map(parseSite)
+      .filter((site) => getSiteName(site.name) !== '');
     const stretches = entries
       .filter((entry) => !entry.includes(':'))
       .map(parseStretch)

@@ -54,8 +54,9 @@ export function toTitleCase(text: string): string {
     const upperWord = word.toUpperCase();
     const lowerWord = word.toLowerCase();
     if (/^\d+(st|nd|rd|th)$/.test(lowerWord)) return lowerWord;
+    if (hasDeliberateCase(word)) return word;
     if (/^\d+k$/.test(lowerWord) || isInitialism(upperWord)) return upperWord;
-    if (/\d/.test(word) || hasDeliberateCase(word)) return word;
+    if (/\d/.test(word)) return word;
 
     const isInsidePhrase =
       index < words.length - 1 && /[\w.,] $/.test(text.slice(Math.max(0, offset - 2), offset));

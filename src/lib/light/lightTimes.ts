@@ -50,3 +50,7 @@ export function findGoldenOverlaps({ startMs, endMs }: EventTimes, light: LightT
 export function countGoldenMinutes(event: EventTimes, light: LightTimes): number {
   return findGoldenOverlaps(event, light).reduce((total, span) => total + countMinutes(span), 0);
 }
+
+export function getDaylight({ sunriseMs, sunsetMs }: LightTimes): TimeSpan {
+  return { startMs: sunriseMs, endMs: sunsetMs };
+}

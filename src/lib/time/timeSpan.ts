@@ -12,3 +12,8 @@ export function intersectSpans(first: TimeSpan, second: TimeSpan): TimeSpan | nu
 export function countMinutes(span: TimeSpan): number {
   return Math.round((span.endMs - span.startMs) / MINUTE_MS);
 }
+
+/** Both ends of `span` are inclusive. */
+export function containsInstant(span: TimeSpan, epochMs: number): boolean {
+  return epochMs >= span.startMs && epochMs <= span.endMs;
+}

@@ -1,0 +1,66 @@
+import { getCompassPoint, getStreetSideName } from '@/lib/geo/compass';
+import { formatTime } from '@/lib/time/formatTime';
+
+import type { LightTimes } from './lightTimes';
+import type { StreetLight, SunPosition } from './streetLight';
+
+export type StreetLightText = { title: string; sentence: string };
+
+/** "45° up", or "on the horizon" below half a degree. */
+function formatSunHeight({ altitudeDeg }: SunPosition): string {
+  return altitudeDeg < 0.5 ? 'on the horizon' : `${Math.round(altitudeDeg)}° up`;
+}
+
+/** States direction only: without building heights, direct sun cannot be promised. */
+export function describeStreetLight(
+  streetLight: StreetLight,
+  epochMs: number,
+  light: LightTimes,
+  is24Hour: boolean,
+): StreetLightText {
+  const { sun } = streetLight;
+  const time = formatTime(epochMs, is24Hour);
+  const sunDirection = getCompassPoint(sun.azimuthDeg);
+  const position = `At ${time} the sun is ${formatSunHeight(sun)} in the ${sunDirection}.`;
+
+  switch (streetLight.kind) {
+    case 'night': {
+      const transition =
+        epochMs < light.sunriseMs
+          ? `rises at ${formatTime(light.sunriseMs, is24Hour)}`
+          : `sets at ${formatTime(light.sunsetMs, is24Hour)}`;
+      return {
+        title: 'The sun is down',
+        sentence: `At ${time} the sun is below the horizon. It ${transition}.`,
+      };
+    }
+    case 'sunOnly':
+      return {
+        title: `Sun in the ${sunDirection}`,
+        sentence: `${position} Face ${getCompassPoint(sun.azimuthDeg + 180)} to have it behind you.`,
+      };
+    case 'along':
+      return {
+        title: 'The sun is in line with the street',
+        sentence: `${position} Face it for backlight, or turn around for front light.`,
+      };
+    case 'across': {
+      const facingSide = getStreetSideName(streetLight.sidewalkAzimuthDeg);
+      const oppositeSide = getStreetSideName(streetLight.sidewalkAzimuthDeg + 180);
+      return {
+        title: `The ${facingSide} sidewalk faces the sun`,
+        sentence: `${position} Stand on the ${oppositeSide} side to shoot away from it.`,
+      };
+    }
+  }
+}
+
+export function describeAlignments(
+  alignments: number[],
+  streetName: string,
+  is24Hour: boolean,
+): string {
+  if (alignments.length === 0) return `The sun doesn’t line up with ${streetName} on this day.`;
+  const times = alignments.map((epochMs) => formatTime(epochMs, is24Hour));
+  return `The sun lines up with ${streetName} at ${times.join(' and ')}.`;
+}

@@ -1,10 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { getRows, launchApp, test } from './support/app';
-
-async function pressButtons(page: Page, ...names: string[]) {
-  for (const name of names) await page.getByRole('button', { name }).click();
-}
+import { pressButtons } from './support/pressButtons';
 
 test('onboarding shows on the first launch only', async ({ page }) => {
   await launchApp(page, { onboarded: false });

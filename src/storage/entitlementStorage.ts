@@ -11,7 +11,9 @@ const entitlementSchema = z.object({
   pro: z.boolean(),
   productId: z.nullable(z.string()),
   expiresAtMs: z.nullable(z.number()),
-  checkedAtMs: z.number(),
+  checkedAtMs: z.nullable(z.number()),
+  receipt: z.optional(z.string()),
+  unverifiedReceipt: z.optional(z.string()),
 });
 
 export function createEntitlementStorage(

@@ -1,3 +1,65 @@
-export function PaywallScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RoundButton } from '@/components/buttons/RoundButton';
+import { CategoryIllustration } from '@/components/illustrations/CategoryIllustration';
+import { NotificationPreview } from '@/components/previews/NotificationPreview';
+import { HeroPage } from '@/components/surfaces/HeroPage';
+import { AppText } from '@/components/text/AppText';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/layout';
+
+import { BenefitTiles } from './BenefitTiles';
+import { PaywallFooter } from './PaywallFooter';
+import { useCloseWhenPro } from './useCloseWhenPro';
+
+export function PaywallScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+
+  useCloseWhenPro();
+
+  return (
+    <View className="flex-1">
+      <HeroPage
+        background={<CategoryIllustration category="festival" />}
+        hero={
+          <View className="grow justify-between gap-6 px-4 pb-4 pt-2.5">
+            <View className="min-h-11 justify-center px-12">
+              <AppText
+                role="heading"
+                variant="headline"
+                color="on-sky"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                className="text-center"
+              >
+                Sidelight Pro
+              </AppText>
+            </View>
+            <NotificationPreview
+              title="Top tier: Fifth Avenue Parade"
+              body="Score 96 · 2.4 km from home"
+            />
+          </View>
+        }
+        footer={<PaywallFooter />}
+      >
+        <View className="gap-4 px-4 pb-3 pt-5">
+          <AppText
+            role="heading"
+            variant="score"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            className="text-center"
+          >
+            Never miss a top-tier shoot
+          </AppText>
+          <BenefitTiles />
+        </View>
+      </HeroPage>
+      <View className="absolute left-4" style={{ top: top + 10 }}>
+        <RoundButton icon="close" accessibilityLabel="Close" onPress={navigation.goBack} />
+      </View>
+    </View>
+  );
 }

@@ -9,6 +9,10 @@ const INITIALISMS = new Set(
 );
 const VOWELLESS_ABBREVIATIONS = new Set('ST RD DR MT FT JR SR MR MRS PL LN CT SQ BLVD'.split(' '));
 const COMMON_SHORT_WORDS = new Set('DAY END FEST FREE GOOD HOLD LIVE NEW PARK RAIN THE'.split(' '));
+const CAPITALIZED_PREFIXES = new Map([
+  ['mc', 'Mc'],
+  ["o'", "O'"],
+]);
 /** In a mixed-case text, a lone upper-case word up to this long is taken for an initialism. */
 const MAX_INITIALISM_LENGTH = 4;
 
@@ -26,14 +30,11 @@ function isShoutedWord(word = ''): boolean {
   return word.length > MAX_INITIALISM_LENGTH || COMMON_SHORT_WORDS.has(word);
 }
 
-function capitalizeWord(word: string): string {
-  return word
-    .toLowerCase()
-    .replace(
-      /^(mc|o')?(.)/,
-      (_, prefix: string = '', letter: string) =>
-        prefix.charAt(0).toUpperCase() + prefix.slice(1) + letter.toUpperCase(),
-    );
+function capitalizeWord(lowerWord: string): string {
+  const prefix = CAPITALIZED_PREFIXES.get(lowerWord.slice(0, 2)) ?? '';
+  return (
+    prefix + lowerWord.charAt(prefix.length).toUpperCase() + lowerWord.slice(prefix.length + 1)
+  );
 }
 
 /** "SummerStage" and "DJs" are deliberate; "gAME" and "PArty" are typing errors. */
@@ -43,26 +44,38 @@ function hasDeliberateCase(word: string): boolean {
   );
 }
 
+/** "9TH" gives "9th" and "5k" gives "5K"; any other word with a digit is a code. */
+function formatNumberWord(word: string, lowerWord: string): string {
+  if (/^\d+(st|nd|rd|th)$/.test(lowerWord)) return lowerWord;
+  return /^\d+k$/.test(lowerWord) ? word.toUpperCase() : word;
+}
+
+function isMinorWord(text: string, lowerWord: string, offset: number): boolean {
+  if (!MINOR_WORDS.has(lowerWord) || offset + lowerWord.length === text.length) return false;
+  // The first word of the text, or after a colon or a dash, starts a phrase.
+  return /[\w.,] $/.test(text.slice(Math.max(0, offset - 2), offset));
+}
+
 /** Headline capitalization that keeps initialisms, ordinals and race distances as they are read. */
 export function toTitleCase(text: string): string {
-  const words = text.match(WORD_PATTERN) ?? [];
   const hasLowerCase = text !== text.toUpperCase();
+  let words: string[] | undefined;
   let index = -1;
 
   return text.replace(WORD_PATTERN, (word, offset: number) => {
     index += 1;
-    const upperWord = word.toUpperCase();
     const lowerWord = word.toLowerCase();
-    if (/^\d+(st|nd|rd|th)$/.test(lowerWord)) return lowerWord;
-    if (hasDeliberateCase(word)) return word;
-    if (/^\d+k$/.test(lowerWord) || isInitialism(upperWord)) return upperWord;
-    if (/\d/.test(word)) return word;
+    if (isMinorWord(text, lowerWord, offset)) return lowerWord;
+    if (/\d/.test(word)) return formatNumberWord(word, lowerWord);
 
-    const isInsidePhrase =
-      index < words.length - 1 && /[\w.,] $/.test(text.slice(Math.max(0, offset - 2), offset));
-    if (isInsidePhrase && MINOR_WORDS.has(lowerWord)) return lowerWord;
+    const upperWord = word.toUpperCase();
+    const capitalizedWord = capitalizeWord(lowerWord);
+    if (word !== capitalizedWord && hasDeliberateCase(word)) return word;
+    if (isInitialism(upperWord)) return upperWord;
+    if (!hasLowerCase || word !== upperWord) return capitalizedWord;
 
+    words ??= text.match(WORD_PATTERN) ?? [];
     const isShouted = [word, words[index - 1], words[index + 1]].some(isShoutedWord);
-    return hasLowerCase && isUpperCase(word) && !isShouted ? word : capitalizeWord(word);
+    return isShouted ? capitalizedWord : word;
   });
 }

@@ -21,3 +21,21 @@ export const refreshPositionAtom = atom(null, async (get, set) => {
     // Without a new fix, such as in the subway, the previous one is the best estimate.
   }
 });
+
+export type PositionFailure = 'denied' | 'noFix';
+
+/** Takes a fix that the user asked for, so it may prompt for the permission. */
+export const requestPositionAtom = atom(
+  null,
+  async (get, set): Promise<Coordinates | PositionFailure> => {
+    const { location } = get(runtimeAtom).services;
+    try {
+      if ((await location.requestPermission()) !== 'granted') return 'denied';
+      const position = await location.getPosition();
+      set(positionAtom, position);
+      return position;
+    } catch {
+      return 'noFix';
+    }
+  },
+);

@@ -12,9 +12,9 @@ const BOROUGH_CENTERS: Record<Borough, Coordinates> = {
 };
 
 const ADDRESSES: AddressCandidate[] = [
-  { label: '350 5th Ave', borough: 'Manhattan', lat: 40.7484, lon: -73.9857 },
-  { label: '350 5th Ave', borough: 'Brooklyn', lat: 40.6722, lon: -73.9837 },
-  { label: '11 Wall St', borough: 'Manhattan', lat: 40.7069, lon: -74.0113 },
+  { label: '350 5th Ave, Manhattan 10118', lat: 40.7484, lon: -73.9857 },
+  { label: '350 5th Ave, Brooklyn 11215', lat: 40.6722, lon: -73.9837 },
+  { label: '11 Wall St, Manhattan 10005', lat: 40.7069, lon: -74.0113 },
 ];
 
 /** A point without a route, with `overrides` applied. */
@@ -52,6 +52,6 @@ export function createFakeGeocoder(
         return result === undefined ? inventResult(query) : result;
       }),
     searchAddress: async (text) =>
-      ADDRESSES.filter(({ label }) => label.toLowerCase() === text.toLowerCase()),
+      ADDRESSES.filter(({ label }) => label.toLowerCase().startsWith(text.toLowerCase())),
   };
 }

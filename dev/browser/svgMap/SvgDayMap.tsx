@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { CLUSTER_RADIUS, ClusterPin } from '@/components/map/ClusterPin';
@@ -97,6 +97,6 @@ function SizedDayMap(props: DayMapProps & { size: Size }): ReactElement {
 }
 
 /** Drag to pan and scroll to zoom. */
-export function SvgDayMap(props: DayMapProps): ReactElement {
+export const SvgDayMap = memo(function SvgDayMap(props: DayMapProps): ReactElement {
   return <MeasuredView>{(size) => <SizedDayMap {...props} size={size} />}</MeasuredView>;
-}
+});

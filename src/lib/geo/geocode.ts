@@ -26,7 +26,8 @@ export type LocationKey = { locationText: string; borough: Borough };
 
 export type GeocodeQuery = LocationKey & { facilityIds: string[] };
 
-export type AddressCandidate = Coordinates & { label: string; borough: Borough };
+/** `label` is the full address, with its borough. */
+export type AddressCandidate = Coordinates & { label: string };
 
 export function getLocationId({ borough, locationText }: LocationKey): string {
   return `${borough}:${locationText}`;

@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 
 import { createApiClient } from '@/api/apiClient';
 import { type GeocodeQuery, type GeocodeResult, geocodeResultSchema } from '@/lib/geo/geocode';
-import { BOROUGHS } from '@/lib/permits/borough';
 
 import type { Geocoder } from './geocoder';
 
@@ -18,9 +17,7 @@ const MAX_BODY_LENGTH = 340_000;
 const batchResponseSchema = z.object({ results: z.array(z.nullable(geocodeResultSchema)) });
 
 const addressResponseSchema = z.object({
-  candidates: z.array(
-    z.object({ label: z.string(), borough: z.enum(BOROUGHS), lat: z.number(), lon: z.number() }),
-  ),
+  candidates: z.array(z.object({ label: z.string(), lat: z.number(), lon: z.number() })),
 });
 
 function isWithinTextLimit({ locationText }: GeocodeQuery): boolean {

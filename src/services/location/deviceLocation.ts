@@ -6,4 +6,6 @@ export type DeviceLocation = {
   requestPermission: () => Promise<PermissionStatus>;
   /** Rejects when no fix arrives before the timeout. */
   getPosition: () => Promise<Coordinates>;
+  /** Opens the system settings, where a denied permission can be granted. */
+  openSettings: () => Promise<void>;
 };

@@ -7,6 +7,7 @@ import {
   type LocationPermissionResponse,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { Linking } from 'react-native';
 
 import type { PermissionStatus } from '@/lib/permissionStatus';
 import { MINUTE_MS } from '@/lib/time/duration';
@@ -49,4 +50,5 @@ export const expoLocation: DeviceLocation = {
         .then(({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }), reject)
         .finally(() => clearTimeout(timeoutId));
     }),
+  openSettings: () => Linking.openSettings(),
 };

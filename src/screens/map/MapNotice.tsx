@@ -1,0 +1,70 @@
+import { useAtom, useAtomValue, useSetAtom } from 'jotai';
+import type { ReactElement } from 'react';
+
+import { daySummaryAtom } from '@/atoms/dayAtoms';
+import { filtersAtom } from '@/atoms/filterAtoms';
+import { isOnlineAtom, refreshStatusAtom } from '@/atoms/permitAtoms';
+import { toastAtom } from '@/atoms/toastAtoms';
+import { Notice } from '@/components/feedback/Notice';
+import { useRuntime } from '@/hooks/useRuntime';
+import { hasActiveFilter, NO_FILTERS } from '@/lib/filters/filterSet';
+import type { DayMapContent } from '@/lib/geo/mapPins';
+import { formatCount } from '@/utils/formatCount';
+
+/** Says why the map is empty or incomplete. */
+export function MapNotice({ content }: { content: DayMapContent }): ReactElement | null {
+  const { tasks } = useRuntime();
+  const summary = useAtomValue(daySummaryAtom);
+  const isOnline = useAtomValue(isOnlineAtom);
+  const { hasFailed, isRefreshing } = useAtomValue(refreshStatusAtom);
+  const [filters, setFilters] = useAtom(filtersAtom);
+  const showToast = useSetAtom(toastAtom);
+
+  const { pins, unmapped, pendingCount } = content;
+
+  function handleGeocodeRetry(): void {
+    tasks.geocodeAssignments().catch(() => {
+      showToast({ message: 'Sidelight’s server isn’t answering. Try again in a few minutes.' });
+    });
+  }
+
+  if (!isOnline && (!summary || pendingCount > 0)) {
+    const message = summary
+      ? `Connect to map ${formatCount(pendingCount, 'assignment')}.`
+      : 'This day isn’t on your phone yet.';
+    return <Notice icon="cloud-off-outline" title="You’re offline" message={message} />;
+  }
+
+  if (!summary) {
+    return hasFailed && !isRefreshing ? (
+      <Notice
+        icon="cloud-alert-outline"
+        title="The city’s permits didn’t load"
+        action={{ label: 'Retry', onPress: tasks.refreshPermits }}
+      />
+    ) : (
+      <Notice icon="cloud-download-outline" title="Loading the city’s permits…" />
+    );
+  }
+
+  if (pendingCount > 0) {
+    return (
+      <Notice
+        icon="map-clock-outline"
+        title={`${formatCount(pendingCount, 'assignment')} not mapped yet`}
+        action={{ label: 'Retry', onPress: handleGeocodeRetry }}
+      />
+    );
+  }
+
+  if (pins.length > 0 || unmapped.length > 0) return null;
+  return hasActiveFilter(filters) ? (
+    <Notice
+      icon="filter-off-outline"
+      title="No permitted events match these filters."
+      action={{ label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) }}
+    />
+  ) : (
+    <Notice icon="weather-sunny" title="A quiet day" message="Nothing to map. Try another day." />
+  );
+}

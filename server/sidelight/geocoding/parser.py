@@ -7,6 +7,7 @@ from sidelight.geocoding.locations import Address, Intersection, Location, Route
 from sidelight.geocoding.normalize import STREET_TYPES, Tokens, fold_text, tokenize_name
 
 BETWEEN_PATTERN = re.compile(r"\b(?:BETWEEN|BETW|BTWN|BTW|BET|B/W|FROM)\b")
+REMARK_PATTERN = re.compile(r"\([^()]*\)")
 STRETCH_SEPARATOR_PATTERN = re.compile(r"\b(?:AND|TO)\b")
 INTERSECTION_PREFIX_PATTERN = re.compile(r"^(?:THE )?(?:CORNER|INTERSECTION) OF ")
 INTERSECTION_SEPARATOR_PATTERN = re.compile(r"\b(?:AND|AT)\b|[@+/]")
@@ -17,7 +18,7 @@ HOUSE_NUMBER_PATTERN = re.compile(
 
 
 def parse_stretch(text: str) -> Stretch | None:
-    *street_parts, cross_text = BETWEEN_PATTERN.split(text)
+    *street_parts, cross_text = BETWEEN_PATTERN.split(REMARK_PATTERN.sub(" ", text))
     if not street_parts:
         return None
     cross_names = STRETCH_SEPARATOR_PATTERN.split(cross_text, maxsplit=1)

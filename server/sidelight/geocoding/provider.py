@@ -15,18 +15,21 @@ from sidelight.gazetteer import repository
 from sidelight.geocoding.geocoder import Geocoder
 
 POLL_INTERVAL_SECONDS = 5
+UNREACHABLE_GC_THRESHOLD = 1_000_000
 
 logger = logging.getLogger(__name__)
 
 
 @contextmanager
-def suspend_garbage_collection() -> Iterator[None]:
+def defer_full_garbage_collection() -> Iterator[None]:
     """Building an index allocates a million objects, which each full collection would scan."""
-    gc.disable()
+    thresholds = gc.get_threshold()
+    # Collections of young objects continue, because requests create garbage meanwhile.
+    gc.set_threshold(thresholds[0], thresholds[1], UNREACHABLE_GC_THRESHOLD)
     try:
         yield
     finally:
-        gc.enable()
+        gc.set_threshold(*thresholds)
         gc.collect()
 
 
@@ -47,7 +50,7 @@ class GeocoderProvider:
                 version = repository.get_version(connection)
                 if version is None or version == self._version:
                     return
-                with suspend_garbage_collection():
+                with defer_full_garbage_collection():
                     self.geocoder = Geocoder(
                         repository.iterate_segments(connection),
                         repository.iterate_sites(connection),

@@ -61,6 +61,7 @@ def test_bearing_ignores_an_offset_corner_at_the_point():
     "text",
     [
         "Main between Franklin and Oak",
+        "Main St (south side) between Franklin Ave and Oak Ave (curb lane)",
         "MAIN STREET between FRANKKLIN AVENUE and OAK AVENUE",
         "MAINE STREET between FRANKLIN AVENUE and OAK AVENUE",
         "MAIN STREET between FRANKLIN AVENUE and OAK STREET",

@@ -19,6 +19,7 @@ DEAD_END_PATTERN = re.compile(
 )
 # A dead end or bend farther along the street than this is not the one that the text means.
 MAX_UNNAMED_END_DISTANCE_M = 600
+MAX_CRESCENT_SPAN_M = 600
 
 
 @dataclass(slots=True)
@@ -54,13 +55,11 @@ def trace_between(tracer: StreetTracer, sources: set[Point], targets: set[Point]
     if sources == targets:
         # A crescent leaves a street and returns to it.
         source = min(sources)
-        sources = {source}
-        targets = {max(targets, key=lambda target: compute_distance_m(source, target))}
-    elif targets <= sources:
-        sources = sources - targets
-    else:
-        targets = targets - sources
-    return tracer.trace_paths(sources, targets)
+        span_m, target = max((compute_distance_m(source, each), each) for each in targets)
+        return tracer.trace_paths({source}, {target}) if span_m <= MAX_CRESCENT_SPAN_M else []
+    if targets < sources:
+        return tracer.trace_paths(sources - targets, targets)
+    return tracer.trace_paths(sources, targets - sources)
 
 
 def iterate_tracers(

@@ -8,10 +8,10 @@ from sidelight.gazetteer.records import SegmentRecord, SiteRecord
 from sidelight.geocoding.address_parser import parse_typed_address
 from sidelight.geocoding.locations import Address, Intersection, Route, Site
 from sidelight.geocoding.network import StreetNetwork
-from sidelight.geocoding.parser import parse_locations
+from sidelight.geocoding.parser import is_permit_text, parse_locations
 from sidelight.geocoding.resolvers.address import resolve_address
 from sidelight.geocoding.resolvers.intersection import resolve_intersection
-from sidelight.geocoding.resolvers.match import Match
+from sidelight.geocoding.resolvers.match import Match, filter_by_zip_code
 from sidelight.geocoding.resolvers.route import resolve_route
 from sidelight.geocoding.resolvers.site import resolve_site
 from sidelight.geocoding.result_cache import ResultCache
@@ -50,18 +50,19 @@ class Geocoder:
     def _resolve_text(
         self, text: str, borough: Borough, facility_ids: Sequence[str]
     ) -> GeocodeResult | None:
-        # Only a permit has a colon, and a facility's name may end like an address: "Lawn #2".
-        if ":" not in text:
+        zip_code = None
+        if not is_permit_text(text):
             typed_address = parse_typed_address(text)
             if borough not in typed_address.boroughs:
                 return None
-            text = typed_address.text
+            text, zip_code = typed_address.text, typed_address.zip_code
         for location in islice(parse_locations(text), MAX_READING_COUNT):
             if isinstance(location, Route):
                 if result := self._resolve_route(location, borough):
                     return result
                 continue
             matches = self._find_matches(location, borough, facility_ids, is_lenient=True)
+            matches = filter_by_zip_code(matches, zip_code)
             if len(matches) == 1:
                 return create_result(matches[0].point, matches[0].precision)
         return None
@@ -73,20 +74,16 @@ class Geocoder:
         for is_lenient, location in product((False, True), locations):
             if isinstance(location, Route):
                 continue
-            matches = [
-                (borough, match)
+            candidates = [
+                create_candidate(borough, match)
                 for borough in typed_address.boroughs
-                for match in self._find_matches(location, borough, is_lenient=is_lenient)
+                for match in filter_by_zip_code(
+                    self._find_matches(location, borough, is_lenient=is_lenient),
+                    typed_address.zip_code,
+                )
             ]
-            if matches:
-                zip_code = typed_address.zip_code
-                zip_matches = [
-                    each for each in matches if zip_code and each[1].zip_code == zip_code
-                ]
-                return [
-                    create_candidate(*each)
-                    for each in (zip_matches or matches)[:MAX_CANDIDATE_COUNT]
-                ]
+            if candidates:
+                return candidates[:MAX_CANDIDATE_COUNT]
         return []
 
     def _resolve_route(self, route: Route, borough: Borough) -> GeocodeResult | None:

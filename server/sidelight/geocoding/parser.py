@@ -17,6 +17,11 @@ HOUSE_NUMBER_PATTERN = re.compile(
 )
 
 
+def is_permit_text(text: str) -> bool:
+    """Return whether `text` cannot be a typed address, even if it ends like one: "Lawn #2"."""
+    return ":" in text or text.count(" between ") > 1
+
+
 def parse_stretch(text: str) -> Stretch | None:
     *street_parts, cross_text = BETWEEN_PATTERN.split(REMARK_PATTERN.sub(" ", text))
     if not street_parts:

@@ -82,6 +82,13 @@ def test_missing_direction_gives_both_candidates_and_no_single_result():
     assert geocode("200 44th St", *blocks) is None
 
 
+def test_zip_code_selects_between_two_matches():
+    east_block = create_block("E 44 ST", "200", "298", zip_code="10017")
+    west_block = create_block("W 44 ST", "200", "298", y=900, zip_code="10036")
+
+    assert get_position(geocode("249 44th St 10036", east_block, west_block)) == (50, 900)
+
+
 def test_street_that_exists_without_direction_is_not_the_one_with_it():
     blocks = [create_block("69 ST", "1", "99"), create_block("E 69 ST", "1201", "1299", y=9000)]
 

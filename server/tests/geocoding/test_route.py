@@ -43,6 +43,12 @@ def test_unknown_stretch_is_skipped():
     assert get_paths(result) == [[(0, 0), (0, 400)]]
 
 
+def test_route_that_ends_outside_the_city_is_traced():
+    text = f"{MAIN_STRETCH}, Lincoln Tunnel between 10 Ave and Weehawken NJ"
+
+    assert get_paths(geocode(text, *GRID)) == [[(0, 0), (0, 400)]]
+
+
 def test_route_takes_precedence_over_the_park_at_its_start():
     park = create_park("Battery Park", (900, 900))
 

@@ -4,32 +4,40 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { TRANSITION_MS } from '@/lib/theme/layout';
 
+/** Taller than any content, so that none of it shows before its first layout. */
+const UNMEASURED_HEIGHT = 2000;
+
 type ExpandableRowsProps = { isOpen: boolean; children: ReactNode };
 
-/** Rows that depend on another row. They animate open and shut, and are unmounted while shut. */
+/** Rows that depend on another row. They animate open and closed, and then unmount. */
 export function ExpandableRows({ isOpen, children }: ExpandableRowsProps): ReactElement | null {
-  const [phase, setPhase] = useState<'shut' | 'animating' | 'open'>(isOpen ? 'open' : 'shut');
+  const [isMounted, setIsMounted] = useState(isOpen);
   const progress = useSharedValue(isOpen ? 1 : 0);
-  const contentHeight = useSharedValue(0);
+  const contentHeight = useSharedValue(UNMEASURED_HEIGHT);
 
-  if (phase === (isOpen ? 'shut' : 'open')) setPhase('animating');
+  if (isOpen && !isMounted) setIsMounted(true);
 
   useEffect(() => {
     progress.set(withTiming(isOpen ? 1 : 0, { duration: TRANSITION_MS }));
-    const timer = setTimeout(() => setPhase(isOpen ? 'open' : 'shut'), TRANSITION_MS);
+    if (isOpen) return undefined;
+    const timer = setTimeout(() => setIsMounted(false), TRANSITION_MS);
     return () => clearTimeout(timer);
   }, [isOpen, progress]);
 
-  const heightStyle = useAnimatedStyle(() => ({
-    height: progress.get() === 1 ? 'auto' : contentHeight.get() * progress.get(),
+  // An animated height would constrain the content, and so the height that is measured.
+  const clipStyle = useAnimatedStyle(() => ({
+    marginBottom: contentHeight.get() * (progress.get() - 1),
   }));
 
-  if (phase === 'shut') return null;
+  if (!isMounted) return null;
   return (
-    <Animated.View style={[{ overflow: 'hidden' }, heightStyle]}>
-      <View onLayout={(event) => contentHeight.set(event.nativeEvent.layout.height)}>
+    <View className="overflow-hidden">
+      <Animated.View
+        style={clipStyle}
+        onLayout={(event) => contentHeight.set(event.nativeEvent.layout.height)}
+      >
         {children}
-      </View>
-    </Animated.View>
+      </Animated.View>
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Platform, Pressable, Switch, View } from 'react-native';
 
 import type { IconName } from '@/components/icons/Icon';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -38,7 +38,8 @@ export function SwitchRow({
           <Switch
             accessibilityLabel={label}
             value={isOn}
-            trackColor={{ false: colors.separator, true: colors.success }}
+            trackColor={{ false: colors.separator, true: colors.accent }}
+            thumbColor={Platform.select({ android: colors['on-sky'] })}
             onValueChange={onChange}
           />
         </Pressable>

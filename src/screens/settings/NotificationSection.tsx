@@ -21,7 +21,7 @@ export function NotificationSection({ access }: { access: NotificationAccess }):
     <View className="gap-3">
       <FormGroup
         title="Notifications"
-        footer="The day’s top three, and a reminder before each starred shoot. Times are New York time."
+        footer="The day’s top three, and a reminder before each starred shoot. Sent on New York time."
       >
         <DailyNotificationRows
           label="Morning brief"
@@ -46,7 +46,7 @@ export function NotificationSection({ access }: { access: NotificationAccess }):
         <Notice
           icon="clock-alert-outline"
           title="Notifications may arrive late"
-          message="Android can hold them for an hour or more until you allow alarms and reminders."
+          message="Without alarm access, Android can delay them by an hour or more."
           action={{ label: 'Allow', onPress: scheduler.openExactAlarmSettings }}
         />
       )}

@@ -15,8 +15,8 @@ const UPGRADE_TEXT = {
   action: 'Upgrade',
 };
 const RENEW_TEXT = {
-  title: 'Your Pro has ended',
-  message: 'Alerts are off. Your settings are kept.',
+  title: 'Your Pro plan has ended',
+  message: 'Renew to get your alerts back.',
   action: 'Renew',
 };
 

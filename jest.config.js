@@ -10,6 +10,8 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'jotai',
   'nativewind',
+  'fast-check',
+  'pure-rand',
   'p-retry',
   'is-network-error',
   'supercluster',

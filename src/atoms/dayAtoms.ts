@@ -15,12 +15,15 @@ export const selectedDateAtom = atom(
   (_get, set, date: IsoDate) => set(requestedDateAtom, date),
 );
 
-/** Undefined when the cache does not cover the selected day. */
-export const daySummaryAtom = atom((get) => get(permitManifestAtom)?.days[get(selectedDateAtom)]);
-
 export const listedAssignmentsAtom = atom((get) =>
   get(permitReaderAtom).readListed(get(selectedDateAtom)),
 );
+
+/** Undefined when the cache does not cover the selected day, or its list cannot be read. */
+export const daySummaryAtom = atom((get) => {
+  const summary = get(permitManifestAtom)?.days[get(selectedDateAtom)];
+  return summary?.listedCount === get(listedAssignmentsAtom).length ? summary : undefined;
+});
 
 export const filteredAssignmentsAtom = atom((get) =>
   filterAssignments(get(listedAssignmentsAtom), get(filtersAtom)),

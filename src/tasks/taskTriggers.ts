@@ -8,12 +8,13 @@ const CACHE_MAX_AGE_MS = 6 * HOUR_MS;
 
 /** A cache from an earlier date lacks the week's last day, whatever its age. */
 function isCacheStale({ services, storage }: Runtime): boolean {
-  const fetchedAtMs = storage.permits.manifest.read()?.fetchedAtMs;
+  const manifest = storage.permits.manifest.read();
+  if (!manifest || manifest.hasCorruptList) return true;
+
   const nowMs = services.clock.getNowMs();
   return (
-    fetchedAtMs === undefined ||
-    nowMs - fetchedAtMs > CACHE_MAX_AGE_MS ||
-    getIsoDate(fetchedAtMs) !== getIsoDate(nowMs)
+    nowMs - manifest.fetchedAtMs > CACHE_MAX_AGE_MS ||
+    getIsoDate(manifest.fetchedAtMs) !== getIsoDate(nowMs)
   );
 }
 
@@ -38,7 +39,11 @@ export function subscribeTasks(runtime: Runtime): Unsubscribe {
     services.connectivity.subscribe(() => {
       if (services.connectivity.read()) startDueTasks(runtime);
     }),
-    permits.manifest.subscribe(() => startTasks(tasks.geocodeAssignments)),
+    permits.manifest.subscribe(() =>
+      startTasks(
+        permits.manifest.read()?.hasCorruptList ? tasks.refreshPermits : tasks.geocodeAssignments,
+      ),
+    ),
     ...[permits.manifest, geocodes.revision, plan, settings, entitlement].map((input) =>
       input.subscribe(() => startTasks(tasks.syncAlerts)),
     ),

@@ -1,5 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { getRuntime } from '@/tasks/runtime';
+
 import { createCachedRuntime, renderApp } from '../setup/renderApp';
 
 test('a launch shows the cached list without a request', async () => {
@@ -28,4 +30,17 @@ test('the week strip switches the day', async () => {
   await userEvent.press(await screen.findByRole('tab', { name: /Monday, June 14/ }));
 
   expect(screen.getByText('June 14 · Tomorrow')).toBeOnTheScreen();
+});
+
+test('a corrupt cached day is downloaded again', async () => {
+  const { services } = await createCachedRuntime();
+  const store = services.keyValueStore;
+  store.set(
+    store.getAllKeys().find((key) => key.endsWith('2027-06-13:listed'))!,
+    '{"rows":',
+  );
+
+  await renderApp(getRuntime({ ...services }));
+
+  expect(await screen.findByRole('button', { name: /score 96, Top tier/ })).toBeOnTheScreen();
 });

@@ -1,4 +1,6 @@
 import type { Assignment } from '@/lib/permits/assignment';
+import { buildMatchKey } from '@/lib/text/normalizeText';
+import { memoize } from '@/utils/memoize';
 
 export const QUERY_MAX_LENGTH = 100;
 
@@ -8,14 +10,11 @@ const ORDINAL_WORDS =
   'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(' ');
 const NUMBER_BY_ORDINAL = new Map(ORDINAL_WORDS.map((word, index) => [word, String(index + 1)]));
 
-/** Lower case without accents or apostrophes, which the city often strips; "44th" becomes "44". */
+/** "W 44th St" gives "w", "44" and "st". A partly typed suffix, as in "44t", goes too. */
 function splitWords(text: string): string[] {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
+  return buildMatchKey(text)
     .replace(/(\d)(st?|nd?|rd?|th?)\b/g, '$1')
-    .split(/[^\p{L}\p{N}]+/u)
+    .split(' ')
     .filter(Boolean);
 }
 
@@ -27,16 +26,10 @@ function joinSearchWords(text: string): string {
   return ` ${words.join(' ')} `;
 }
 
-export function createSearchEntries(assignments: Assignment[]): SearchEntry[] {
-  // Most of a day's permits repeat a name or a location.
-  const wordsByText = new Map<string, string>();
-  function getWords(text: string): string {
-    const words = wordsByText.get(text) ?? joinSearchWords(text);
-    wordsByText.set(text, words);
-    return words;
-  }
-
-  return assignments.map((assignment) => {
+/** Most of a week's permits repeat a name or a location, so an indexer remembers their words. */
+export function createSearchIndexer(): (assignment: Assignment) => SearchEntry {
+  const getWords = memoize(joinSearchWords);
+  return (assignment) => {
     const { name, locationLabel, locationText, relatedPermits } = assignment;
     const texts = [
       name,
@@ -45,7 +38,7 @@ export function createSearchEntries(assignments: Assignment[]): SearchEntry[] {
       ...relatedPermits.map((permit) => permit.locationLabel),
     ];
     return { assignment, words: texts.map(getWords).join('') };
-  });
+  };
 }
 
 /** Every word of the query must start a word of the name or location; a number must match whole. */

@@ -44,6 +44,8 @@ export const SearchResults = memo(function SearchResults({
   return (
     <FlashList
       ref={listRef}
+      role="region"
+      aria-label={`Results for ${query}`}
       data={matches}
       renderItem={renderItem}
       keyExtractor={(assignment) => assignment.id}

@@ -1,15 +1,15 @@
-import { createSearchEntries, searchAssignments } from '@/lib/search/searchAssignments';
+import { createSearchIndexer, searchAssignments } from '@/lib/search/searchAssignments';
 
 import { buildAssignment } from '../../fakes/buildAssignment';
 
-const entries = createSearchEntries([
+const entries = [
   buildAssignment({ name: 'St Patricks Parade' }),
   buildAssignment({
     name: 'Café Concert',
     locationText: 'WEST 57 STREET between BROADWAY and EIGHTH AVENUE',
     locationLabel: 'W 57th St, Broadway to Eighth Ave',
   }),
-]);
+].map(createSearchIndexer());
 
 test.each([
   ['parade', ['St Patricks Parade']],

@@ -19,6 +19,7 @@ export default defineConfig({
   use: { ...PHONE_OPTIONS, baseURL: APP_URL, launchOptions: { executablePath: findChromium() } },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testDir: 'benchmarks', testMatch: 'screens.ts' },
     { name: 'screenshots', testMatch: 'captureScreenshots.ts' },
   ],
   webServer: [

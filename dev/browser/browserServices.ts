@@ -11,6 +11,7 @@ import { createFakeLocation } from '../../test/fakes/fakeLocation';
 import { createFakeScheduler } from '../../test/fakes/fakeScheduler';
 import { createFakeSharing } from '../../test/fakes/fakeSharing';
 import { createFakeStreetImagery } from '../../test/fakes/fakeStreetImagery';
+import { createMemoryStore } from '../../test/fakes/memoryStore';
 import { createFakeBilling } from '../fakeBilling';
 import { createFixturePermitFetcher } from '../fixturePermitFetcher';
 import { applyScenario, createScenarioClock, getDevApiUrl } from '../scenario';
@@ -34,7 +35,8 @@ export function createDevServices(): Services {
     connectivity: createBrowserConnectivity(),
     entitlementClient: createApiEntitlementClient(apiUrl),
     geocoder: createApiGeocoder(apiUrl),
-    keyValueStore: createMMKV(),
+    // A browser gives MMKV 5 MB, which is too little for the largest benchmark week.
+    keyValueStore: scenario.has('memoryStore') ? createMemoryStore() : createMMKV(),
     location: createFakeLocation(scenario),
     maps: createSvgMaps(scenario),
     permitFetcher: portalUrl

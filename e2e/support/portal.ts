@@ -28,8 +28,11 @@ export function buildPortalRow({
 /** Answers the real fetcher with `rows`, or with an HTTP status. Returns the `portal` parameter. */
 export async function servePortal(page: Page, response: unknown[] | number): Promise<string> {
   const portalUrl = `${APP_URL}/portal`;
-  await page.route(`${portalUrl}/**`, (route) =>
-    route.fulfill(typeof response === 'number' ? { status: response } : { json: response }),
-  );
+  await page.route(`${portalUrl}/**`, (route) => {
+    if (typeof response === 'number') return route.fulfill({ status: response });
+    const query = new URL(route.request().url()).searchParams;
+    const offset = Number(query.get('$offset'));
+    return route.fulfill({ json: response.slice(offset, offset + Number(query.get('$limit'))) });
+  });
   return portalUrl;
 }

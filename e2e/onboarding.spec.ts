@@ -18,3 +18,11 @@ test('a denied location permission still leads to Today', async ({ page }) => {
 
   await expect(getRows(page).first()).toContainText('—');
 });
+
+test('a double tap skips one permission, not both', async ({ page }) => {
+  await launchApp(page, { onboarded: false });
+  await pressButtons(page, 'Get started');
+  await page.getByRole('button', { name: 'Not now' }).dblclick();
+
+  await expect(page.getByRole('button', { name: 'Turn on notifications' })).toBeEnabled();
+});

@@ -48,7 +48,7 @@ export const PRO_STATES: ScreenState[] = [
   buildOnboardingState('welcome'),
   buildOnboardingState('location', 'Get started'),
   buildOnboardingState('notifications', 'Get started', 'Not now'),
-  buildPaywallState('plans', {}, 'Renews automatically'),
+  buildPaywallState('plans', {}, 'Renews automatically at $'),
   buildPaywallState('loading', { store: 'loading' }, 'Loading plans'),
   buildPaywallState('load-failed', { store: 'failed' }, 'Couldn’t load the plans'),
   buildPaywallState('unavailable', { store: 'unavailable' }, 'The store isn’t available'),

@@ -17,7 +17,10 @@ export async function refreshEntitlement({ services, storage }: TaskContext): Pr
   }
 
   const stored = storage.entitlement.read();
-  if (stored?.unverifiedReceipt) return verifyAndStore(stored.unverifiedReceipt);
+  if (stored?.unverifiedReceipt) {
+    await verifyAndStore(stored.unverifiedReceipt);
+    if (storage.entitlement.read()?.pro) return;
+  }
 
   // A renewal is a new App Store receipt, so the store's comes before the stored one.
   const storeReceipt = await services.billing.currentEntitlement().catch(() => null);

@@ -29,7 +29,7 @@ const { closure, duration, rarity } = computeMaxParts('other', 'full street clos
 export const CATEGORY_POINTS = CATEGORIES.map((category) => ({
   category,
   points: computeMaxParts(category, '').base,
-}));
+})).sort((first, second) => second.points - first.points);
 
 export const BONUS_POINTS = {
   fullClosure: closure,

@@ -13,7 +13,7 @@ export function BriefPreview(): ReactElement {
   const { digits } = getClockParts(DEFAULT_SETTINGS.briefMinuteOfDay, useAtomValue(is24HourAtom));
 
   return (
-    <View className="grow justify-between gap-10 p-4">
+    <View className="gap-1 px-4 pb-24 pt-2">
       <AppText
         aria-hidden
         variant="display"
@@ -26,7 +26,7 @@ export function BriefPreview(): ReactElement {
       </AppText>
       <NotificationPreview
         title="24 assignments today"
-        body={'96 · Fifth Avenue Parade\n88 · Night Market Festival\n79 · Feast Day Procession'}
+        body={'96 · Fifth Avenue Parade\n88 · Summer Carnival\n79 · Feast Day Procession'}
       />
     </View>
   );

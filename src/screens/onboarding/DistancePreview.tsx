@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 
+import { SkyGradient } from '@/components/surfaces/SkyGradient';
 import { formatDistance } from '@/lib/geo/distance';
 import { getImpactBand } from '@/lib/scoring/impactBand';
 import { THEME_COLORS } from '@/lib/theme/colors';
@@ -33,7 +34,8 @@ export function DistancePreview(): ReactElement {
       accessibilityLabel="Example map of three assignments around you, each with its distance"
       className="absolute inset-0"
     >
-      <Svg width="100%" height="100%" viewBox="-180 -200 360 370">
+      <SkyGradient />
+      <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox="-180 -215 360 390">
         <Path
           d={GRID_PATH}
           transform={`rotate(${GRID_BEARING_DEG})`}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -12,11 +12,21 @@ import { ONBOARDING_STEPS, type OnboardingStep } from './onboardingSteps';
 import { StepIndicator } from './StepIndicator';
 import { useRequestPermission } from './useRequestPermission';
 
+/** Every step has its buttons at the same position, so a double tap would also answer the next. */
+const INPUT_DELAY_MS = 300;
+
 type StepPageProps = { step: OnboardingStep; onFinish: () => void };
 
 export function StepPage({ step, onFinish }: StepPageProps): ReactElement {
   const requestPermission = useRequestPermission();
   const { title, message, actionLabel, permission, background, hero } = step;
+
+  const [isInputEnabled, setIsInputEnabled] = useState(permission === undefined);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsInputEnabled(true), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const action = useSingleAction(async () => {
     if (permission) await requestPermission(permission);
@@ -27,16 +37,21 @@ export function StepPage({ step, onFinish }: StepPageProps): ReactElement {
     <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={{ flex: 1 }}>
       <HeroPage
         background={background}
-        hero={<View className="min-h-56 grow">{hero}</View>}
+        hero={<View className="min-h-64">{hero}</View>}
         footer={
           <>
-            <Button label={actionLabel} isBusy={action.isRunning} onPress={action.run} />
+            <Button
+              label={actionLabel}
+              isBusy={action.isRunning}
+              isDisabled={!isInputEnabled}
+              onPress={action.run}
+            />
             <View className="min-h-[51px] justify-center">
               {permission ? (
                 <Button
                   label="Not now"
                   variant="plain"
-                  isDisabled={action.isRunning}
+                  isDisabled={!isInputEnabled || action.isRunning}
                   onPress={onFinish}
                 />
               ) : (

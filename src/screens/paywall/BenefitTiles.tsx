@@ -35,8 +35,8 @@ function FiltersPreview(): ReactElement {
 const BENEFITS = [
   {
     title: 'Priority alerts',
-    detail: `Before every shoot of ${BAND_MIN_SCORES.top}+`,
-    preview: <ScoreMark score={96} isDimmed={false} />,
+    detail: `Ahead of every ${BAND_MIN_SCORES.top}+\u00A0shoot`,
+    preview: <ScoreMark score={88} isDimmed={false} />,
   },
   {
     title: 'Alert radius',

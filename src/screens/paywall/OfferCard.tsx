@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Offer } from '@/lib/entitlement/product';
 
 type OfferCardProps = {
@@ -20,6 +21,7 @@ export function OfferCard({
   isDisabled,
   onSelect,
 }: OfferCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { label, displayPrice, period, savingPercent } = offer;
   const saving = savingPercent > 0 && `Save ${savingPercent}%`;
 
@@ -35,7 +37,7 @@ export function OfferCard({
       accessibilityLabel={[label, `${displayPrice} a ${period}`, saving].filter(Boolean).join(', ')}
       disabled={isDisabled}
       onPress={handlePress}
-      className={`grow basis-32 rounded-2xl border-2 px-3 py-2.5 ${isSelected ? 'border-accent bg-accent-soft' : 'border-surface bg-surface'}`}
+      className={`${isLargeText ? '' : 'flex-1'} rounded-2xl border-2 px-3 py-2.5 ${isSelected ? 'border-accent bg-accent-soft' : 'border-surface bg-surface'}`}
     >
       <View className="flex-row items-center justify-between">
         <AppText variant="subtitle">{label}</AppText>

@@ -43,6 +43,9 @@ export function PaywallFooter(): ReactElement {
   const availableOffers = outcome === 'unverified' ? [] : offers;
   const selectedOffer =
     availableOffers.find(({ productId }) => productId === selectedProductId) ?? availableOffers[0];
+  const renewalPrice = selectedOffer
+    ? `${selectedOffer.displayPrice} a ${selectedOffer.period}`
+    : 'the plan’s price';
 
   function getMainAction(): ComponentProps<typeof Button> {
     if (outcome === 'unverified') return { label: 'Confirm purchase', onPress: checkout.restore };
@@ -95,10 +98,9 @@ export function PaywallFooter(): ReactElement {
         {...getMainAction()}
         {...(activity && { label: ACTIVITY_LABELS[activity], isBusy: true })}
       />
-      {selectedOffer && (
+      {(selectedOffer || status === 'loading') && (
         <AppText variant="metadata" color="secondary" className="text-center">
-          Renews automatically at {selectedOffer.displayPrice} a {selectedOffer.period} until you
-          cancel in your {STORE_NAME} account.
+          Renews automatically at {renewalPrice} until you cancel in your {STORE_NAME} account.
         </AppText>
       )}
       <View className="-my-2 flex-row flex-wrap justify-center gap-x-6">

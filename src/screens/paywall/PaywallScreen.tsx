@@ -23,9 +23,9 @@ export function PaywallScreen(): ReactElement {
   return (
     <View className="flex-1">
       <HeroPage
-        background={<CategoryIllustration category="festival" />}
+        background={<CategoryIllustration category="concert" />}
         hero={
-          <View className="grow justify-between gap-6 px-4 pb-4 pt-2.5">
+          <View className="gap-3 px-4 pb-4 pt-2.5">
             <View className="min-h-11 justify-center px-12">
               <AppText
                 role="heading"
@@ -38,8 +38,8 @@ export function PaywallScreen(): ReactElement {
               </AppText>
             </View>
             <NotificationPreview
-              title="Top tier: Fifth Avenue Parade"
-              body="Score 96 · 2.4 km from home"
+              title="Top tier: Music Festival"
+              body="Score 88 · 2.4 km from home"
             />
           </View>
         }

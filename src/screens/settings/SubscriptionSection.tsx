@@ -35,9 +35,7 @@ export function SubscriptionSection(): ReactElement {
 
   function describeStatus(): string | undefined {
     if (isPro) return `Renews on that date unless you cancel it in your ${STORE_NAME} account.`;
-    if (unverifiedReceipt)
-      return restore.isRunning ? undefined : formatBillingMessage('unverified');
-    return plan && 'Your Pro settings are kept in case you subscribe again.';
+    return unverifiedReceipt && !restore.isRunning ? formatBillingMessage('unverified') : undefined;
   }
 
   return (

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { openTab } from './app';
 
@@ -21,6 +21,7 @@ export async function zoomToPin(page: Page, name: string): Promise<Locator> {
 
 export async function openHomePointSheet(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Set location' }).click();
+  await expect(page.getByText('Searching sends the address')).toBeInViewport({ ratio: 1 });
 }
 
 export async function searchAddress(page: Page, text: string): Promise<void> {

@@ -2,10 +2,15 @@ import { type Geocode, type GeocodeQuery, getLocationId } from '@/lib/geo/geocod
 import { DAY_MS } from '@/lib/time/duration';
 import { listWeekDates } from '@/lib/time/isoDate';
 import { getIsoDate } from '@/lib/time/newYorkTime';
+import type { Services } from '@/services/services';
+import type { AppStorage } from '@/storage/appStorage';
 import { GEOCODE_BUCKET_COUNT } from '@/storage/geocodeStorage';
 import { createTimeSlicer, type TimeSlicer } from '@/utils/timeSlicer';
 
-import type { TaskContext } from './taskContext';
+type GeocodeContext = {
+  services: Pick<Services, 'clock' | 'geocoder'>;
+  storage: AppStorage;
+};
 
 /** Small enough that parsing and saving one response does not block the JavaScript thread. */
 export const BATCH_QUERY_COUNT = 100;
@@ -13,7 +18,7 @@ const FAILURE_RETRY_MS = 7 * DAY_MS;
 /** A result that nothing uses is kept until it is this old, as many events return monthly. */
 const RETENTION_MS = 45 * DAY_MS;
 
-type Run = TaskContext & { nowMs: number; slicer: TimeSlicer; usedLocationIds: Set<string> };
+type Run = GeocodeContext & { nowMs: number; slicer: TimeSlicer; usedLocationIds: Set<string> };
 
 function isGeocodeDue(geocode: Geocode, nowMs: number): boolean {
   if (geocode.status === 'failed') return nowMs - geocode.failedAtMs >= FAILURE_RETRY_MS;
@@ -52,25 +57,29 @@ async function pruneGeocodes({ storage, nowMs, slicer, usedLocationIds }: Run): 
  * Geocodes the listed assignments from today onwards, then the plan, then the routine permits.
  * It rejects when the geocoder does; saved batches stay and the other locations remain pending.
  */
-export async function geocodeAssignments(context: TaskContext): Promise<void> {
+export async function geocodeAssignments(context: GeocodeContext): Promise<void> {
   const { permits, plan, geocodes } = context.storage;
   const nowMs = context.services.clock.getNowMs();
   const dates = listWeekDates(getIsoDate(nowMs));
-  const fetchedAtMs = permits.manifest.read()?.fetchedAtMs ?? null;
+  const manifest = permits.manifest.read();
   const run: Run = { ...context, nowMs, slicer: createTimeSlicer(), usedLocationIds: new Set() };
 
-  for (const date of dates) await geocodeQueries(run, permits.readListed(date));
-  await geocodeQueries(
-    run,
-    plan.read().map((item) => item.assignment),
-  );
-
   // Routine permits are most of a week, so they are decoded once a refresh, not at each launch.
-  if (fetchedAtMs === null || fetchedAtMs === geocodes.completedFetchMs.read()) return;
-  for (const date of dates) await geocodeQueries(run, permits.readRoutine(date));
+  const isNewRefresh =
+    manifest !== null && manifest.fetchedAtMs !== geocodes.completedFetchMs.read();
+  const listReaders = [
+    ...dates.map((date) => () => permits.readListed(date)),
+    () => plan.read().map((item) => item.assignment),
+    ...(isNewRefresh ? dates : []).map((date) => () => permits.readRoutine(date)),
+  ];
 
-  // A refresh during this run may use results that the run has not met; its own run prunes.
-  if (fetchedAtMs !== permits.manifest.read()?.fetchedAtMs) return;
+  for (const readList of listReaders) {
+    await geocodeQueries(run, readList());
+    // A refresh queues its own run, which starts again from today.
+    if (permits.manifest.read() !== manifest) return;
+  }
+
+  if (!isNewRefresh) return;
   await pruneGeocodes(run);
-  geocodes.completedFetchMs.write(fetchedAtMs);
+  geocodes.completedFetchMs.write(manifest.fetchedAtMs);
 }

@@ -48,7 +48,7 @@ export function SvgBaseMap({
         strokeLinecap="round"
         strokeLinejoin="round"
       >
-        <path d={SURROUNDING_LAND_PATH} fill={mapColors.land} opacity={0.6} />
+        <path d={SURROUNDING_LAND_PATH} fill={mapColors.land} opacity={0.75} />
         {BOROUGH_OUTLINES.map(({ name, path, gridBearingDeg }, index) => (
           <g key={name}>
             <pattern

@@ -34,7 +34,7 @@ export function AddressOption({ onSelect }: AddressOptionProps): ReactElement {
           <Icon name="magnify" size={20} color="secondary" />
           <BottomSheetTextInput
             accessibilityLabel="Address"
-            placeholder="350 5th Ave"
+            placeholder="Street address or corner"
             placeholderTextColor={colors.secondary}
             autoCapitalize="words"
             autoComplete="street-address"

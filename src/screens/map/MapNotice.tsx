@@ -1,5 +1,6 @@
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { daySummaryAtom } from '@/atoms/dayAtoms';
 import { filtersAtom } from '@/atoms/filterAtoms';
@@ -28,43 +29,46 @@ export function MapNotice({ content }: { content: DayMapContent }): ReactElement
     });
   }
 
-  if (!isOnline && (!summary || pendingCount > 0)) {
-    const message = summary
-      ? `Connect to map ${formatCount(pendingCount, 'assignment')}.`
-      : 'This day isn’t on your phone yet.';
-    return <Notice icon="cloud-off-outline" title="You’re offline" message={message} />;
+  function selectNotice(): ComponentProps<typeof Notice> | null {
+    if (!isOnline && (!summary || pendingCount > 0)) {
+      const message = summary
+        ? `Connect to map ${formatCount(pendingCount, 'assignment')}.`
+        : 'This day isn’t on your phone yet.';
+      return { icon: 'cloud-off-outline', title: 'You’re offline', message };
+    }
+    if (!summary && hasFailed && !isRefreshing) {
+      const action = { label: 'Retry', onPress: tasks.refreshPermits };
+      return { icon: 'cloud-alert-outline', title: 'The city’s permits didn’t load', action };
+    }
+    if (!summary) return { icon: 'cloud-download-outline', title: 'Loading the city’s permits…' };
+    if (pendingCount > 0) {
+      return {
+        icon: 'map-clock-outline',
+        title: `${formatCount(pendingCount, 'assignment')} not mapped yet`,
+        action: { label: 'Retry', onPress: handleGeocodeRetry },
+      };
+    }
+    if (pins.length > 0 || unmapped.length > 0) return null;
+    if (hasActiveFilter(filters)) {
+      return {
+        icon: 'filter-off-outline',
+        title: 'No permitted events match these filters.',
+        action: { label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) },
+      };
+    }
+    return {
+      icon: 'weather-sunny',
+      title: 'A quiet day',
+      message: 'Nothing to map. Try another day.',
+    };
   }
 
-  if (!summary) {
-    return hasFailed && !isRefreshing ? (
-      <Notice
-        icon="cloud-alert-outline"
-        title="The city’s permits didn’t load"
-        action={{ label: 'Retry', onPress: tasks.refreshPermits }}
-      />
-    ) : (
-      <Notice icon="cloud-download-outline" title="Loading the city’s permits…" />
-    );
-  }
-
-  if (pendingCount > 0) {
-    return (
-      <Notice
-        icon="map-clock-outline"
-        title={`${formatCount(pendingCount, 'assignment')} not mapped yet`}
-        action={{ label: 'Retry', onPress: handleGeocodeRetry }}
-      />
-    );
-  }
-
-  if (pins.length > 0 || unmapped.length > 0) return null;
-  return hasActiveFilter(filters) ? (
-    <Notice
-      icon="filter-off-outline"
-      title="No permitted events match these filters."
-      action={{ label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) }}
-    />
-  ) : (
-    <Notice icon="weather-sunny" title="A quiet day" message="Nothing to map. Try another day." />
+  const notice = selectNotice();
+  return (
+    notice && (
+      <View className="rounded-2xl border-hairline border-separator">
+        <Notice {...notice} />
+      </View>
+    )
   );
 }

@@ -18,7 +18,7 @@ function fitPins({ pins }: DayMapContent): Bounds {
 
 /**
  * What the map shows. The camera fits the pins when the day or the filters change and when the
- * first pins arrive; later results and refreshes leave it where the user put it.
+ * day's pins arrive; later results and refreshes leave it where the user put it.
  */
 export function useMapScene(): MapScene {
   const isFocused = useIsFocused();
@@ -26,12 +26,14 @@ export function useMapScene(): MapScene {
   const date = useAtomValue(selectedDateAtom);
   const filters = useAtomValue(filtersAtom);
 
-  const fitKey = JSON.stringify([date, filters, content.pins.length > 0]);
+  const hasPins = content.pins.length > 0;
+  const isMostlyMapped = content.pins.length > content.pendingCount;
+  const fitKey = JSON.stringify([date, filters, hasPins, isMostlyMapped]);
   const [scene, setScene] = useState<Scene>(() => ({ content, fitKey, bounds: fitPins(content) }));
 
   // A hidden map keeps its content, so that changing the day on Today redraws no markers.
   if (isFocused && content !== scene.content) {
-    const shouldFit = fitKey !== scene.fitKey && content.pins.length > 0;
+    const shouldFit = fitKey !== scene.fitKey && hasPins;
     setScene({ content, fitKey, bounds: shouldFit ? fitPins(content) : scene.bounds });
   }
 

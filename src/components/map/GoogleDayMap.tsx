@@ -32,7 +32,8 @@ const TILE_EXTENT = 256;
 type PinMarkerProps = Pick<DayMapProps, 'onPinsPress'> & {
   pin: MapPin;
   coordinate: LatLng;
-  cluster: boolean;
+  /** Never true: supercluster would take the leaf for an empty cluster. */
+  cluster?: false;
 };
 
 type OriginMarkerProps = ComponentProps<typeof OriginPin> & { point: Coordinates | null };
@@ -102,7 +103,7 @@ export const GoogleDayMap = memo(function GoogleDayMap({
             key={pin.key}
             pin={pin}
             coordinate={toLatLng(pin)}
-            cluster={index > 0}
+            cluster={index === 0 ? false : undefined}
             onPinsPress={onPinsPress}
           />
         )),

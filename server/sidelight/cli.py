@@ -1,6 +1,7 @@
 """Management commands: `python -m sidelight.cli --help`."""
 
 import json
+import logging
 import sys
 
 import typer
@@ -34,6 +35,8 @@ def import_gazetteer() -> None:
 @app.command()
 def run_scheduler() -> None:
     """Run import-gazetteer every Tuesday at 03:00 New York time, until interrupted."""
+    # APScheduler logs each job, its result and its next run time at INFO.
+    logging.getLogger("apscheduler").setLevel(logging.INFO)
     create_scheduler(Settings()).start()
 
 

@@ -22,6 +22,15 @@ def test_permit_area_by_name():
     assert (result.precision, get_position(result)) == ("facility", (100, 0))
 
 
+@pytest.mark.parametrize(("facility_name", "expected"), [("Monument", (100, 0)), ("Lawn", (0, 0))])
+def test_part_of_an_area_name_is_used_if_unambiguous(facility_name, expected):
+    other_lawn = create_area("North Lawn", (0, 900))
+
+    result = geocode(f"Roy Wilkins Park: {facility_name}", PARK, LAWN, other_lawn)
+
+    assert get_position(result) == expected
+
+
 def test_unknown_facility_falls_back_to_the_park():
     result = geocode("Roy Wilkins Park: Gazebo", PARK, LAWN)
 

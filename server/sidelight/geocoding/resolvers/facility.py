@@ -5,6 +5,7 @@ from collections.abc import Collection
 from typing import NamedTuple
 
 from sidelight.gazetteer.records import SiteRecord
+from sidelight.geocoding.normalize import Tokens
 from sidelight.geocoding.site_index import Park, remove_generic_words, tokenize_site_name
 from sidelight.geocoding.street_index import StreetIndex
 from sidelight.geocoding.tracing import collect_nodes
@@ -55,6 +56,16 @@ def parse_field_name(facility_name: str) -> FieldName | None:
     return FieldName(section_name, SPORT_CODES[match[1]], normalize_field_number(match[2]))
 
 
+def find_areas_with_words(parks: list[Park], name: Tokens) -> list[SiteRecord]:
+    words = set(name)
+    return [
+        area
+        for park in parks
+        for area_name, area in park.areas_by_name.items()
+        if words and words.issubset(area_name)
+    ]
+
+
 def find_section_points(
     parks: list[Park], section_name: str, index: StreetIndex
 ) -> Collection[Point]:
@@ -64,13 +75,7 @@ def find_section_points(
         return []
     if name[0].isdigit():
         return collect_nodes(index.find_partial(name[-2:]))
-    words = set(name)
-    return [
-        area.point
-        for park in parks
-        for area_name, area in park.areas_by_name.items()
-        if words.issubset(area_name)
-    ]
+    return [area.point for area in find_areas_with_words(parks, name)]
 
 
 def find_nearest_field(fields: list[SiteRecord], points: Collection[Point]) -> SiteRecord | None:
@@ -113,3 +118,10 @@ def resolve_facility(parks: list[Park], facility_name: str, index: StreetIndex) 
     field_name = parse_field_name(facility_name)
     athletic_field = field_name and find_athletic_field(parks, field_name, index)
     return [athletic_field] if athletic_field else []
+
+
+def resolve_partial_area_name(parks: list[Park], facility_name: str) -> list[SiteRecord]:
+    """Resolve "Unisphere" to "Unisphere Plaza", unless distant areas also have the word."""
+    areas = find_areas_with_words(parks, tokenize_site_name(facility_name))
+    groups = cluster_points((area.point for area in areas), MAX_SECTION_DISTANCE_M)
+    return areas[:1] if len(groups) == 1 else []

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sidelight.boroughs import Borough
 from sidelight.gazetteer.records import SiteRecord, SiteType
 from sidelight.geocoding.locations import Site
-from sidelight.geocoding.resolvers.facility import resolve_facility
+from sidelight.geocoding.resolvers.facility import resolve_facility, resolve_partial_area_name
 from sidelight.geocoding.resolvers.match import Match
 from sidelight.geocoding.schemas import Precision
 from sidelight.geocoding.site_index import (
@@ -72,6 +72,7 @@ def resolve_site(
     return create_matches(
         resolve_facility(parks, site.facility_name, street_index)
         or [area.record for area in areas if area.park in parks][:1]
+        or resolve_partial_area_name(parks, site.facility_name)
         # Of several parks with one name, permits are for those that have permit areas.
         or [each.record for each in sites if each.park.areas_by_name]
         or [each.record for each in sites]

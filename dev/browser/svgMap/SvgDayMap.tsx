@@ -1,9 +1,9 @@
 import { memo, type ReactElement, useState } from 'react';
 
 import { Touchable } from '@/components/buttons/Touchable';
-import { CLUSTER_RADIUS, ClusterPin } from '@/components/map/ClusterPin';
+import { CLUSTER_RADIUS } from '@/components/map/ClusterPin';
 import { OriginPin } from '@/components/map/OriginPin';
-import { ScorePin } from '@/components/map/ScorePin';
+import { SummaryPin } from '@/components/map/SummaryPin';
 import type { Bounds } from '@/lib/geo/bounds';
 import { type MapPin, summarizePins } from '@/lib/geo/mapPins';
 import type { DayMapProps } from '@/services/maps/maps';
@@ -75,19 +75,15 @@ function SizedDayMap(props: DayMapProps & { size: Size }): ReactElement {
         </SvgMarker>
       )}
       {visibleClusters.toReversed().map((cluster) => {
-        const { topScore, count, spokenLabel } = summarizePins(cluster.pins);
+        const summary = summarizePins(cluster.pins);
         return (
           <SvgMarker key={cluster.key} point={cluster.point}>
             <Touchable
               testID="map-pin"
-              accessibilityLabel={spokenLabel}
+              accessibilityLabel={summary.spokenLabel}
               onPress={() => onPinsPress(cluster.pins)}
             >
-              {cluster.pins.length === 1 ? (
-                <ScorePin score={topScore} count={count} />
-              ) : (
-                <ClusterPin topScore={topScore} count={count} />
-              )}
+              <SummaryPin summary={summary} />
             </Touchable>
           </SvgMarker>
         );

@@ -8,7 +8,7 @@ import { getImpactBand, type ImpactBand } from '@/lib/scoring/impactBand';
 import { MarkerFrame } from './MarkerFrame';
 
 /** Pins within this many points of each other form a cluster. */
-export const CLUSTER_RADIUS = 46;
+export const CLUSTER_RADIUS = 48;
 
 /** The ring's width repeats the band for people who cannot tell its colour. */
 const RING_WIDTHS: Record<ImpactBand, number> = { top: 5, high: 3.5, medium: 2.5, low: 1.5 };

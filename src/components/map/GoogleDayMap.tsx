@@ -16,25 +16,20 @@ import type { Coordinates } from '@/lib/geo/coordinates';
 import { type MapPin, summarizePins } from '@/lib/geo/mapPins';
 import type { DayMapProps } from '@/services/maps/maps';
 
-import { CLUSTER_RADIUS, ClusterPin } from './ClusterPin';
+import { CLUSTER_RADIUS } from './ClusterPin';
 import { buildBaseMapProps, toLatLng, toRegion } from './googleMapProps';
 import { GoogleMarker } from './GoogleMarker';
 import { GoogleRoutes } from './GoogleRoutes';
 import { OriginPin } from './OriginPin';
-import { ScorePin } from './ScorePin';
+import { SummaryPin } from './SummaryPin';
 import { useMapColors } from './useMapColors';
 
 const CAMERA_ANIMATION_MS = 400;
 /** Google's tiles are 256 points wide, so with this extent the cluster radius is in points. */
 const TILE_EXTENT = 256;
 
-/** The clustering library reads `coordinate` and `cluster`, and keeps all props on its leaves. */
-type PinMarkerProps = Pick<DayMapProps, 'onPinsPress'> & {
-  pin: MapPin;
-  coordinate: LatLng;
-  /** Never true: supercluster would take the leaf for an empty cluster. */
-  cluster?: false;
-};
+/** The clustering library clusters children by `coordinate`, and keeps their props on its leaves. */
+type PinMarkerProps = Pick<DayMapProps, 'onPinsPress'> & { pins: MapPin[]; coordinate: LatLng };
 
 type OriginMarkerProps = ComponentProps<typeof OriginPin> & { point: Coordinates | null };
 
@@ -42,16 +37,16 @@ type OriginMarkerProps = ComponentProps<typeof OriginPin> & { point: Coordinates
 type ClusterIndex = { getLeaves: (id: number, limit: number) => { properties: PinMarkerProps }[] };
 type ClusterFeature = { id: number; geometry: { coordinates: [number, number] } };
 
-function PinMarker({ pin, coordinate, onPinsPress }: PinMarkerProps): ReactElement {
-  const { topScore, count, spokenLabel } = summarizePins([pin]);
+function PinMarker({ pins, coordinate, onPinsPress }: PinMarkerProps): ReactElement {
+  const summary = summarizePins(pins);
   return (
     <GoogleMarker
       coordinate={coordinate}
-      zIndex={topScore}
-      accessibilityLabel={spokenLabel}
-      onPress={() => onPinsPress([pin])}
+      zIndex={summary.topScore}
+      accessibilityLabel={summary.spokenLabel}
+      onPress={() => onPinsPress(pins)}
     >
-      <ScorePin score={topScore} count={count} />
+      <SummaryPin summary={summary} />
     </GoogleMarker>
   );
 }
@@ -98,12 +93,11 @@ export const GoogleDayMap = memo(function GoogleDayMap({
         <GoogleRoutes key="routes" routes={routes} />,
         <OriginMarker key="home" kind="home" point={homePoint} />,
         <OriginMarker key="position" kind="position" point={position} />,
-        ...pins.map((pin, index) => (
+        ...pins.map((pin) => (
           <PinMarker
             key={pin.key}
-            pin={pin}
+            pins={[pin]}
             coordinate={toLatLng(pin)}
-            cluster={index === 0 ? false : undefined}
             onPinsPress={onPinsPress}
           />
         )),
@@ -113,20 +107,17 @@ export const GoogleDayMap = memo(function GoogleDayMap({
 
   function renderCluster({ id, geometry }: ClusterFeature): ReactElement {
     const leaves = clusterIndexRef.current?.getLeaves(id, Infinity) ?? [];
-    const clusterPins = leaves.map(({ properties }) => properties.pin);
-    const { topScore, count, spokenLabel } = summarizePins(clusterPins);
+    const clusterPins = leaves.flatMap(({ properties }) => properties.pins);
+    const { topScore, count, scorePoint } = summarizePins(clusterPins);
     const [lon, lat] = geometry.coordinates;
     return (
       // Cluster ids are reused for other clusters after the pins change, so `id` is no key.
-      <GoogleMarker
+      <PinMarker
         key={`cluster:${lat},${lon}:${topScore}:${count}`}
-        coordinate={toLatLng({ lat, lon })}
-        zIndex={topScore}
-        accessibilityLabel={spokenLabel}
-        onPress={() => onPinsPress(clusterPins)}
-      >
-        <ClusterPin topScore={topScore} count={count} />
-      </GoogleMarker>
+        pins={clusterPins}
+        coordinate={toLatLng(scorePoint ?? { lat, lon })}
+        onPinsPress={onPinsPress}
+      />
     );
   }
 

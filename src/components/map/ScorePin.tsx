@@ -8,7 +8,7 @@ import { MarkerFrame } from './MarkerFrame';
 
 type ScorePinProps = { score: number; count?: number };
 
-/** A score on its band's colour. With `count` above 1, a badge counts the others at the point. */
+/** A score on its band's colour. With `count` above 1, a badge counts the other assignments. */
 export function ScorePin({ score, count = 1 }: ScorePinProps): ReactElement {
   const band = getImpactBand(score);
   const isTopTier = band === 'top';

@@ -71,17 +71,30 @@ export function canZoomSeparatePins([firstPin, ...otherPins]: MapPin[]): boolean
 }
 
 /** What one marker stands for: a single pin, or the pins of a cluster. */
-export type MarkerSummary = { topScore: number; count: number; spokenLabel: string };
+export type MarkerSummary = {
+  topScore: number;
+  count: number;
+  /**
+   * The point of `topScore` if the marker shows that score, or null if it shows only `count`.
+   * A cluster shows a top-tier score, so that zooming out never hides the day's best shoots.
+   */
+  scorePoint: Coordinates | null;
+  spokenLabel: string;
+};
 
 export function summarizePins(pins: MapPin[]): MarkerSummary {
   const assignments = listPinAssignments(pins);
   const { name = '', score = 0 } = assignments[0] ?? {};
   const count = assignments.length;
-  const topLabel = `${name}, score ${score}, ${BAND_LABELS[getImpactBand(score)]}`;
+  const band = getImpactBand(score);
+  const isScoreShown = pins.length === 1 || band === 'top';
+  const topPin = pins.find((pin) => pin.assignments[0] === assignments[0]);
+  const topLabel = `${name}, score ${score}, ${BAND_LABELS[band]}`;
   const groupLabel = `${count} assignments ${pins.length === 1 ? 'at one spot' : 'in this area'}`;
   return {
     topScore: score,
     count,
+    scorePoint: isScoreShown && topPin ? { lat: topPin.lat, lon: topPin.lon } : null,
     spokenLabel: count === 1 ? topLabel : `${groupLabel}, led by ${topLabel}`,
   };
 }

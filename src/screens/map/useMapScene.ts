@@ -12,12 +12,15 @@ type Scene = { content: DayMapContent; fitKey: string; bounds: Bounds };
 
 type MapScene = Pick<Scene, 'content' | 'bounds'> & { moveCamera: (bounds: Bounds) => void };
 
+/** Fitting every pin would shrink the city for one far-off, low-scoring permit. */
+const FITTED_PIN_COUNT = 8;
+
 function fitPins({ pins }: DayMapContent): Bounds {
-  return computeBounds(pins, NEIGHBORHOOD_SPAN_DEG);
+  return computeBounds(pins.slice(0, FITTED_PIN_COUNT), NEIGHBORHOOD_SPAN_DEG);
 }
 
 /**
- * What the map shows. The camera fits the pins when the day or the filters change and when the
+ * What the map shows. The camera fits the best pins when the day or the filters change and when the
  * day's pins arrive; later results and refreshes leave it where the user put it.
  */
 export function useMapScene(): MapScene {

@@ -8,7 +8,7 @@ import type { MapPin, MapRoute } from '@/lib/geo/mapPins';
 export type RouteMapProps = { result: GeocodeResult; score: number };
 
 export type DayMapProps = {
-  /** Highest score first. The first pin is never clustered. */
+  /** Highest score first. */
   pins: MapPin[];
   routes: MapRoute[];
   homePoint: Coordinates | null;

@@ -70,6 +70,7 @@ test('a cluster counts assignments, not pins, and names the highest-scoring one'
   expect(summarizePins(buildContent('plaza', 'avenue', 'avenue').pins.reverse())).toEqual({
     topScore: 90,
     count: 3,
+    scorePoint: { lat: 40.75, lon: -73.99 },
     spokenLabel: '3 assignments in this area, led by Harbor Day Parade, score 90, Top tier',
   });
 });

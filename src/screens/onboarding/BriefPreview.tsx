@@ -13,7 +13,7 @@ export function BriefPreview(): ReactElement {
   const { digits } = getClockParts(DEFAULT_SETTINGS.briefMinuteOfDay, useAtomValue(is24HourAtom));
 
   return (
-    <View className="gap-1 px-4 pb-24 pt-2">
+    <View className="gap-1 px-4 pb-4 pt-2">
       <AppText
         aria-hidden
         variant="display"

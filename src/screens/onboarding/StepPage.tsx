@@ -5,8 +5,9 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button } from '@/components/buttons/Button';
 import { HeroPage } from '@/components/surfaces/HeroPage';
 import { AppText } from '@/components/text/AppText';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSingleAction } from '@/hooks/useSingleAction';
-import { COMPACT_MAX_FONT_SCALE, TRANSITION_MS } from '@/lib/theme/layout';
+import { TRANSITION_MS } from '@/lib/theme/layout';
 
 import { ONBOARDING_STEPS, type OnboardingStep } from './onboardingSteps';
 import { StepIndicator } from './StepIndicator';
@@ -18,6 +19,7 @@ const INPUT_DELAY_MS = 300;
 type StepPageProps = { step: OnboardingStep; onFinish: () => void };
 
 export function StepPage({ step, onFinish }: StepPageProps): ReactElement {
+  const isShortScreen = useIsShortScreen();
   const requestPermission = useRequestPermission();
   const { title, message, actionLabel, permission, background, hero } = step;
 
@@ -37,7 +39,7 @@ export function StepPage({ step, onFinish }: StepPageProps): ReactElement {
     <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={{ flex: 1 }}>
       <HeroPage
         background={background}
-        hero={<View className="min-h-64">{hero}</View>}
+        hero={<View className="min-h-60">{hero}</View>}
         footer={
           <>
             <Button
@@ -70,8 +72,8 @@ export function StepPage({ step, onFinish }: StepPageProps): ReactElement {
           />
           <AppText
             role="heading"
-            variant="title"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            variant={isShortScreen ? 'headline' : 'title'}
+
             className="text-center"
           >
             {title}

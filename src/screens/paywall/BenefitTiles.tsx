@@ -35,15 +35,15 @@ function FiltersPreview(): ReactElement {
 const BENEFITS = [
   {
     title: 'Priority alerts',
-    detail: `Ahead of every ${BAND_MIN_SCORES.top}+\u00A0shoot`,
+    detail: `Before every ${BAND_MIN_SCORES.top}+\u00A0shoot`,
     preview: <ScoreMark score={88} isDimmed={false} />,
   },
   {
     title: 'Alert radius',
-    detail: `From ${ALERT_RADIUS_KM.min} to ${ALERT_RADIUS_KM.max}\u00A0km around home`,
+    detail: `${ALERT_RADIUS_KM.min} to ${ALERT_RADIUS_KM.max} km from\u00A0home`,
     preview: <RadiusPreview />,
   },
-  { title: 'Saved filters', detail: 'As you left them, each launch', preview: <FiltersPreview /> },
+  { title: 'Saved filters', detail: 'Kept between launches', preview: <FiltersPreview /> },
 ];
 
 export function BenefitTiles(): ReactElement {

@@ -58,19 +58,6 @@ export function PaywallFooter(): ReactElement {
 
   return (
     <View className="gap-2">
-      {outcome && (
-        <Notice
-          icon={OUTCOME_ICONS[outcome] ?? 'alert-circle-outline'}
-          {...BILLING_MESSAGES[outcome]}
-        />
-      )}
-      {!outcome && status === 'failed' && (
-        <Notice
-          icon="cloud-off-outline"
-          title="Couldn’t load the plans"
-          message="Check your connection, then try again."
-        />
-      )}
       {status === 'loading' && (
         <View aria-hidden className="h-[92px] flex-row gap-2">
           <View className="flex-1 rounded-2xl bg-fill" />
@@ -93,6 +80,19 @@ export function PaywallFooter(): ReactElement {
             />
           ))}
         </View>
+      )}
+      {outcome && (
+        <Notice
+          icon={OUTCOME_ICONS[outcome] ?? 'alert-circle-outline'}
+          {...BILLING_MESSAGES[outcome]}
+        />
+      )}
+      {!outcome && status === 'failed' && (
+        <Notice
+          icon="cloud-off-outline"
+          title="Couldn’t load the plans"
+          message="Check your connection, then try again."
+        />
       )}
       <Button
         {...getMainAction()}

@@ -8,6 +8,7 @@ import { CategoryIllustration } from '@/components/illustrations/CategoryIllustr
 import { NotificationPreview } from '@/components/previews/NotificationPreview';
 import { HeroPage } from '@/components/surfaces/HeroPage';
 import { AppText } from '@/components/text/AppText';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/layout';
 
 import { BenefitTiles } from './BenefitTiles';
@@ -16,6 +17,7 @@ import { useCloseWhenPro } from './useCloseWhenPro';
 
 export function PaywallScreen(): ReactElement {
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
   const { top } = useSafeAreaInsets();
 
   useCloseWhenPro();
@@ -25,7 +27,7 @@ export function PaywallScreen(): ReactElement {
       <HeroPage
         background={<CategoryIllustration category="concert" />}
         hero={
-          <View className="gap-3 px-4 pb-4 pt-2.5">
+          <View className="min-h-[168px] gap-3 px-4 pb-4 pt-2.5">
             <View className="min-h-11 justify-center px-12">
               <AppText
                 role="heading"
@@ -37,19 +39,20 @@ export function PaywallScreen(): ReactElement {
                 Sidelight Pro
               </AppText>
             </View>
-            <NotificationPreview
-              title="Top tier: Music Festival"
-              body="Score 88 · 2.4 km from home"
-            />
+            {!isShortScreen && (
+              <NotificationPreview
+                title="Top tier: Music Festival"
+                body="Score 88 · 2.4 km from home"
+              />
+            )}
           </View>
         }
         footer={<PaywallFooter />}
       >
-        <View className="gap-4 px-4 pb-3 pt-5">
+        <View className={`px-4 ${isShortScreen ? 'gap-2 pt-3' : 'gap-4 pb-3 pt-5'}`}>
           <AppText
             role="heading"
-            variant="score"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            variant={isShortScreen ? 'headline' : 'score'}
             className="text-center"
           >
             Never miss a top-tier shoot

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { launchApp, openTab, scrollBy } from '../support/app';
+import { launchApp, openTab } from '../support/app';
 import type { ScreenState } from './screenState';
 
 async function openSettings(page: Page) {
@@ -8,9 +8,9 @@ async function openSettings(page: Page) {
   await page.getByText('No account. No tracking.').waitFor();
 }
 
-async function openSettingsEnd(page: Page) {
+async function scrollToRadius(page: Page) {
   await openSettings(page);
-  await scrollBy(page, 2000);
+  await page.getByRole('slider').evaluate((slider) => slider.scrollIntoView({ block: 'center' }));
 }
 
 export const SETTINGS_STATES: ScreenState[] = [
@@ -24,7 +24,7 @@ export const SETTINGS_STATES: ScreenState[] = [
     },
   },
   { name: 'settings-pro', scenario: { pro: true, home: true }, open: openSettings },
-  { name: 'settings-pro-no-home', scenario: { pro: true }, open: openSettingsEnd },
+  { name: 'settings-pro-no-home', scenario: { pro: true }, open: scrollToRadius },
   {
     name: 'settings-pro-lapsed',
     scenario: { pro: true, home: true },

@@ -82,10 +82,10 @@ test('a step of the radius slider without a drag is saved at once', async () => 
 
 test('a lapse locks the Pro rows and keeps their values', async () => {
   const { settings, entitlement } = await openSettings({ isPro: true });
-  await userEvent.press(screen.getByRole('radio', { name: '30 minutes before' }));
+  await userEvent.press(screen.getByRole('radio', { name: '30 min before' }));
   await act(() => entitlement.write(buildProEntitlement(TEST_NOW_MS)));
 
   expect(screen.getByText('Your Pro plan has ended')).toBeOnTheScreen();
-  expect(screen.queryByRole('radio', { name: '30 minutes before' })).toBeNull();
+  expect(screen.queryByRole('radio', { name: '30 min before' })).toBeNull();
   expect(settings.read()).toMatchObject({ isHighAlertOn: true, alertLeadMinutes: 30 });
 });

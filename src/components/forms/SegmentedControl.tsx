@@ -44,6 +44,7 @@ export function SegmentedControl<Value>({
                 variant="subtitle"
                 color={isSelected ? 'on-tint' : 'label'}
                 maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                className="text-center"
               >
                 {option.label}
               </AppText>

@@ -22,7 +22,7 @@ import type { NotificationAccess } from './useNotificationAccess';
 const LEAD_OPTIONS = ALERT_LEAD_MINUTES.map((minutes) => ({
   value: minutes,
   label: formatDuration(minutes),
-  accessibilityLabel: `${minutes} minutes before`,
+  accessibilityLabel: `${formatDuration(minutes)} before`,
 }));
 
 type ProSectionProps = { access: NotificationAccess; onSetHomePoint: () => void };

@@ -28,7 +28,7 @@ export function UpgradeBanner({ onPress }: { onPress: () => void }): ReactElemen
   const { title, message, action } = hasLapsed ? RENEW_TEXT : UPGRADE_TEXT;
 
   return (
-    <Touchable accessibilityLabel={`${action}. ${title}. ${message}`} onPress={onPress}>
+    <Touchable accessibilityLabel={`${title}. ${message} ${action}`} onPress={onPress}>
       <SkyGradient />
       <View
         className={`gap-3 px-4 py-3.5 ${isLargeText ? 'items-start' : 'flex-row items-center'}`}

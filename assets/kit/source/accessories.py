@@ -108,7 +108,7 @@ def build_earplugs() -> None:
     with (
         transform((-24, 8, 11.4), (0, 0, 32)),
         transform(rotation=(0, 90, 0)),
-        transform(rotation=(0, 0, 55)),
+        transform(rotation=(0, 0, -55)),
     ):
         add_canister()
     with transform((23.5, 37.7, 4.4), (0, 22, 32)):

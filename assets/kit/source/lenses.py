@@ -26,7 +26,7 @@ from materials import (
 from optics import add_element, add_front_group, add_mount, add_thread
 from shapes import add_box, add_cylinder, add_dial, add_knurl, add_lathe, transform
 
-IVORY_ENAMEL = Opaque((0.56, 0.55, 0.5), 0.4, texture_size=0.6, relief=0.04)
+IVORY_ENAMEL = Opaque((0.5, 0.48, 0.42), 0.33, texture_size=0.6, relief=0.04)
 POLARIZING_GLASS = Glass((0.035, 0.05, 0.075), tint=(0.2, 0.215, 0.24))
 F_STOPS = ["1.4", "2", "2.8", "4", "5.6", "8", "11", "16"]
 
@@ -41,14 +41,14 @@ def add_switch(label: str, y: float) -> None:
 def build_wide_prime() -> None:
     add_mount(25)
     add_cylinder(24.5, (0, 38), FLOCK, bore=22)
-    add_cylinder(26.5, (0, 12), SILVER, bore=22)
+    add_cylinder(26.5, (0, 12), BLACK_METAL, bore=22)
     for angle in (-82, 82):
         with transform_to_barrel(26.2, angle, 6):
             add_screw((0, 0, 0.2), 1, CHROME)
     with transform_to_barrel(26, -58, 5):
         add_cylinder(1.4, (0, 1.4), RED_PAINT, fillet=0.6)
-    add_scale(["16", "11", "8", "4", "", "4", "8", "11", "16"], 2, (26.5, 0, 5.5), 10, BLACK_PAINT)
-    add_scale("I" * 9, 2.8, (26.5, 0, 9.6), 10, BLACK_PAINT)
+    add_scale(["16", "11", "8", "4", "", "4", "8", "11", "16"], 2, (26.5, 0, 5.5), 10)
+    add_scale("I" * 9, 2.8, (26.5, 0, 9.6), 10)
     add_cylinder(27.2, (12.3, 28), SILVER, bore=22)
     add_knurl(27.2, (21.5, 27.6), SILVER, 1.5)
     add_scale(["∞", "5", "3", "2", "1.5", "1", "0.7", "m"], 2.1, (27.2, 8.5, 14.9), 17, BLACK_PAINT)
@@ -85,9 +85,11 @@ def build_fast_prime() -> None:
 
 def add_tripod_collar() -> None:
     add_cylinder(40, (34, 56), IVORY_ENAMEL, bore=30, fillet=1.5)
+    for z in (32.6, 55.4):
+        add_cylinder(40.4, (z, z + 1.6), BLACK_METAL, bore=30)
     add_barrel_text("I", 4, (40, 180, 52), BLACK_PAINT)
-    add_box((22, 22, 20), (0, -47, 35), IVORY_ENAMEL, 5)
-    add_box((32, 9, 70), (0, -58, 32), IVORY_ENAMEL, 3)
+    add_box((22, 22, 20), (0, -47, 35), BLACK_METAL, 5)
+    add_box((32, 9, 82), (0, -58, 32), BLACK_METAL, 3)
     with transform_to_barrel(39, 70, 45):
         add_cylinder(6, (0, 5), IVORY_ENAMEL)
         add_dial(8, (5, 14), PLASTIC, 1.6)
@@ -98,6 +100,7 @@ def build_telephoto_zoom() -> None:
         add_mount(31)
         add_cylinder(36, (20, 140), FLOCK, bore=35)
         add_lathe([(20, 0), (32, 0), (32, 9), (38, 18), (38, 33.6), (20, 33.6)], IVORY_ENAMEL, 1)
+        add_cylinder(32.4, (0, 8), RUBBER, bore=20)
         add_tripod_collar()
         add_cylinder(41, (56.5, 86), IVORY_ENAMEL, bore=35, fillet=1)
         add_barrel_text("70–200 mm  1:2.8", 3.4, (41, 160, 70), BLACK_PAINT)

@@ -1,3 +1,4 @@
+import { enableScreens } from 'react-native-screens';
 import { createMMKV } from 'react-native-mmkv';
 
 import { deviceClock } from '@/services/clock/deviceClock';
@@ -22,6 +23,9 @@ import { createSvgMaps } from './svgMaps';
 
 /** Stand-ins for everything native, in the scenario of the page's query string. */
 export function createDevServices(): Services {
+  // As on a phone, this takes inactive screens out of the layout and the focus order.
+  enableScreens();
+
   const scenario = new URLSearchParams(location.search);
   const apiUrl = scenario.get('api') ?? getDevApiUrl(location.hostname);
   const portalUrl = scenario.get('portal') ?? process.env.EXPO_PUBLIC_OPEN_DATA_URL;

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { is24HourAtom, nowMsAtom, todayAtom } from '@/atoms/clockAtoms';
+import { isProAtom } from '@/atoms/entitlementAtoms';
 import { refreshPositionAtom } from '@/atoms/locationAtoms';
 import { runtimeAtom } from '@/atoms/runtimeAtoms';
 import { MINUTE_MS } from '@/lib/time/duration';
@@ -12,13 +13,15 @@ import { startDueTasks, subscribeTasks } from '@/tasks/taskTriggers';
 export function AppLifecycle(): null {
   const runtime = useAtomValue(runtimeAtom);
   const today = useAtomValue(todayAtom);
+  const isPro = useAtomValue(isProAtom);
   const refreshNow = useSetAtom(nowMsAtom);
   const refreshHourCycle = useSetAtom(is24HourAtom);
   const refreshPosition = useSetAtom(refreshPositionAtom);
 
   useEffect(() => subscribeTasks(runtime), [runtime]);
 
-  useEffect(() => startDueTasks(runtime), [runtime, today]);
+  // A new date needs a new week, and an expiry may mean that the subscription has renewed.
+  useEffect(() => startDueTasks(runtime), [runtime, today, isPro]);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;

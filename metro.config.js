@@ -5,7 +5,9 @@ const { withNativeWind } = require('nativewind/metro');
 
 const isProduction = process.env.NODE_ENV === 'production';
 if (isProduction && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
-  throw new Error("A production build needs EXPO_PUBLIC_API_URL, the https:// URL of Sidelight's server");
+  throw new Error(
+    "A production build needs EXPO_PUBLIC_API_URL, the https:// URL of Sidelight's server",
+  );
 }
 
 module.exports = withNativeWind(getDefaultConfig(__dirname), {

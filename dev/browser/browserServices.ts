@@ -1,5 +1,5 @@
-import { enableScreens } from 'react-native-screens';
 import { createMMKV } from 'react-native-mmkv';
+import { enableScreens } from 'react-native-screens';
 
 import { deviceClock } from '@/services/clock/deviceClock';
 import { createApiEntitlementClient } from '@/services/entitlement/apiEntitlementClient';

@@ -1,3 +1,4 @@
+import appIcon from '@assets/identity/icon.png';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 
@@ -7,7 +8,7 @@ export function AppIcon({ size }: { size: number }): ReactElement {
   return (
     <Image
       accessibilityLabel=""
-      source={require('@assets/identity/icon.png')}
+      source={appIcon}
       style={{ width: size, height: size, borderRadius: size * CORNER_RADIUS_RATIO }}
     />
   );

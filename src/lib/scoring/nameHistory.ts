@@ -28,7 +28,7 @@ export type RarityIndex = {
 
 export const EMPTY_NAME_HISTORY: NameHistory = { pastRuns: [], upcomingStarts: [] };
 
-const RARITY_WINDOW_DAYS = 300;
+export const RARITY_WINDOW_DAYS = 300;
 
 function addStart(runByName: Map<string, Run>, [nameKey, day]: Start): void {
   const [, firstDay, lastDay] = runByName.get(nameKey) ?? [nameKey, day, day];

@@ -5,7 +5,7 @@ import { HOUR_MS } from '@/lib/time/duration';
 
 import { MAX_SCORE } from './impactBand';
 
-const BASE_POINTS: Record<Category, number> = {
+export const BASE_POINTS: Record<Category, number> = {
   parade: 60,
   protest: 55,
   festival: 50,
@@ -17,10 +17,10 @@ const BASE_POINTS: Record<Category, number> = {
   other: 15,
 };
 const FULL_CLOSURE_KEYS = ['full street closure', 'sidewalk and street closure'];
-const FULL_CLOSURE_POINTS = 15;
-const PARTIAL_CLOSURE_POINTS = 8;
-const MAX_DURATION_POINTS = 10;
-const RARITY_POINTS = 15;
+export const FULL_CLOSURE_POINTS = 15;
+export const PARTIAL_CLOSURE_POINTS = 8;
+export const MAX_DURATION_POINTS = 10;
+export const RARITY_POINTS = 15;
 
 function getClosurePoints({ closureType }: Permit): number {
   if (closureType === null) return 0;

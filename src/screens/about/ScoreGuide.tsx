@@ -8,7 +8,7 @@ import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
 import { TextSection } from '@/components/text/TextSection';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { CATEGORY_LABELS } from '@/lib/permits/category';
+import { CATEGORIES, CATEGORY_LABELS } from '@/lib/permits/category';
 import {
   BAND_LABELS,
   BAND_MIN_SCORES,
@@ -16,9 +16,16 @@ import {
   type ImpactBand,
   MAX_SCORE,
 } from '@/lib/scoring/impactBand';
+import { RARITY_WINDOW_DAYS } from '@/lib/scoring/nameHistory';
+import {
+  BASE_POINTS,
+  FULL_CLOSURE_POINTS,
+  MAX_DURATION_POINTS,
+  PARTIAL_CLOSURE_POINTS,
+  RARITY_POINTS,
+} from '@/lib/scoring/score';
 
-import { BONUS_POINTS, CATEGORY_POINTS } from './scorePoints';
-
+const CATEGORIES_BY_POINTS = [...CATEGORIES].sort((a, b) => BASE_POINTS[b] - BASE_POINTS[a]);
 const BANDS: ImpactBand[] = ['low', 'medium', 'high', 'top'];
 
 export function ScoreGuide(): ReactElement {
@@ -33,7 +40,7 @@ export function ScoreGuide(): ReactElement {
     >
       <View className="gap-3 pt-1">
         <View className="flex-row flex-wrap gap-y-3 rounded-2xl bg-surface py-3.5">
-          {CATEGORY_POINTS.map(({ category, points }) => (
+          {CATEGORIES_BY_POINTS.map((category) => (
             <View
               key={category}
               accessible
@@ -41,7 +48,7 @@ export function ScoreGuide(): ReactElement {
             >
               <View className="flex-row items-center gap-1.5">
                 <Icon name={CATEGORY_ICONS[category]} size={18} color="secondary" />
-                <AppText variant="headline">{points}</AppText>
+                <AppText variant="headline">{BASE_POINTS[category]}</AppText>
               </View>
               <AppText variant="metadata" color="secondary">
                 {CATEGORY_LABELS[category]}
@@ -50,10 +57,13 @@ export function ScoreGuide(): ReactElement {
           ))}
         </View>
         <FormGroup>
-          <FormRow label="Full street closure" value={`+${BONUS_POINTS.fullClosure}`} />
-          <FormRow label="Partial closure" value={`+${BONUS_POINTS.partialClosure}`} />
-          <FormRow label="A point for each hour" value={`up to +${BONUS_POINTS.maxDuration}`} />
-          <FormRow label="Name not seen in recent months" value={`+${BONUS_POINTS.rarity}`} />
+          <FormRow label="Full street closure" value={`+${FULL_CLOSURE_POINTS}`} />
+          <FormRow label="Partial closure" value={`+${PARTIAL_CLOSURE_POINTS}`} />
+          <FormRow label="A point for each hour" value={`up to +${MAX_DURATION_POINTS}`} />
+          <FormRow
+            label={`Name not seen in ${RARITY_WINDOW_DAYS} days`}
+            value={`+${RARITY_POINTS}`}
+          />
         </FormGroup>
         <View className="flex-row flex-wrap gap-y-3 pt-1">
           {BANDS.map((band) => (

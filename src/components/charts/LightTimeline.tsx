@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { is24HourAtom, nowMsAtom } from '@/atoms/clockAtoms';
-import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
 import { findGoldenOverlaps, type LightTimes } from '@/lib/light/lightTimes';
 import { getTimelineAxis, projectEvent, projectInstant, projectSpan } from '@/lib/light/timeline';
@@ -36,6 +35,7 @@ export function LightTimeline({ event, light }: LightTimelineProps): ReactElemen
   const nowMs = useAtomValue(nowMsAtom);
 
   const axis = getTimelineAxis(light.date);
+  const isNowShown = containsInstant(axis, nowMs);
   const overlaps = findGoldenOverlaps(event, light).map((span) => projectSpan(span, axis));
   const formatTimes = (times: EventTimes): string => formatEventTimes(times, light.date, is24Hour);
 
@@ -44,7 +44,7 @@ export function LightTimeline({ event, light }: LightTimelineProps): ReactElemen
       accessible
       role="img"
       accessibilityLabel={`Timeline. Event ${formatTimes(event)}. Golden hour ${formatTimes(light.morningGolden)} and ${formatTimes(light.eveningGolden)}.`}
-      className="gap-1.5"
+      className={`gap-1.5 ${isNowShown ? 'pt-2' : 'pt-0'}`}
     >
       <View className="gap-1">
         <SkyBar light={light} axis={axis} height={BAR_HEIGHT} />
@@ -63,12 +63,15 @@ export function LightTimeline({ event, light }: LightTimelineProps): ReactElemen
             <View className="absolute -inset-x-[3px] inset-y-0 rounded-md border-2 border-label" />
           </View>
         ))}
-        {containsInstant(axis, nowMs) && (
+        {isNowShown && (
           <View
-            className="absolute -top-[15px] -ml-[11px]"
+            className="absolute -top-[19px] -ml-6 w-12 items-center"
             style={{ left: formatPercent(projectInstant(nowMs, axis)) }}
           >
-            <Icon name="menu-down" color="success" />
+            <AppText variant="caption" color="success" maxFontSizeMultiplier={1}>
+              Now
+            </AppText>
+            <View className="h-7 w-0.5 rounded-full bg-success" />
           </View>
         )}
       </View>

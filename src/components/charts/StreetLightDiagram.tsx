@@ -14,6 +14,8 @@ import { type LitSide, StreetPlan } from './StreetPlan';
 const WIDTH = 360;
 const HEIGHT = 232;
 const FRAME = { x: -WIDTH / 2, y: -HEIGHT / 2, width: WIDTH, height: HEIGHT };
+/** Concentric discs that stand for open ground where there is no street. */
+const GROUND_RADII = [30, 58, RING_RADIUS, 126, 170];
 const FIGURE_HEIGHT = 16;
 const MAX_SHADOW_LENGTH = 54;
 /** The sky takes its sunrise or sunset colour below this altitude. */
@@ -75,7 +77,11 @@ export function StreetLightDiagram({ site, streetLight }: StreetLightDiagramProp
             <SunGlow rotation={rotation} color={warmColor} radius={280} opacity={warmth} />
           </>
         )}
-        {bearingDeg !== null && (
+        {bearingDeg === null ? (
+          GROUND_RADII.map((radius) => (
+            <Circle key={radius} r={radius} fill={colors['on-sky']} opacity={0.045} />
+          ))
+        ) : (
           <StreetPlan bearingDeg={bearingDeg} litSide={getLitSide(streetLight, bearingDeg)} />
         )}
         <CompassRing site={site} />

@@ -1,5 +1,6 @@
 import { getCompassPoint, getStreetSideName } from '@/lib/geo/compass';
 import { formatTime } from '@/lib/time/formatTime';
+import { containsInstant, type TimeSpan } from '@/lib/time/timeSpan';
 
 import type { LightTimes } from './lightTimes';
 import type { StreetLight, SunPosition } from './streetLight';
@@ -27,11 +28,11 @@ export function describeStreetLight(
     case 'night': {
       const transition =
         epochMs < light.sunriseMs
-          ? `rises at ${formatTime(light.sunriseMs, is24Hour)}`
-          : `sets at ${formatTime(light.sunsetMs, is24Hour)}`;
+          ? `Sunrise is at ${formatTime(light.sunriseMs, is24Hour)}`
+          : `Sunset was at ${formatTime(light.sunsetMs, is24Hour)}`;
       return {
         title: 'The sun is down',
-        sentence: `At ${time} the sun is below the horizon. It ${transition}.`,
+        sentence: `At ${time} the sun is below the horizon. ${transition}.`,
       };
     }
     case 'sunOnly':
@@ -55,12 +56,19 @@ export function describeStreetLight(
   }
 }
 
+/** Names the alignments within `span`, or else those outside it. */
 export function describeAlignments(
   alignments: number[],
+  span: TimeSpan,
   streetName: string,
   is24Hour: boolean,
 ): string {
   if (alignments.length === 0) return `The sun doesn’t line up with ${streetName} on this day.`;
-  const times = alignments.map((epochMs) => formatTime(epochMs, is24Hour));
-  return `The sun lines up with ${streetName} at ${times.join(' and ')}.`;
+
+  const containedAlignments = alignments.filter((epochMs) => containsInstant(span, epochMs));
+  const isContained = containedAlignments.length > 0;
+  const times = (isContained ? containedAlignments : alignments)
+    .map((epochMs) => formatTime(epochMs, is24Hour))
+    .join(' and ');
+  return `The sun lines up with ${streetName} at ${times}${isContained ? '' : ', outside the event'}.`;
 }

@@ -13,6 +13,7 @@ import { LocationSection } from './LocationSection';
 import { PermitSection } from './PermitSection';
 import { ScoreSection } from './ScoreSection';
 import { StreetLightSection } from './StreetLightSection';
+import { UnlistedNotice } from './UnlistedNotice';
 
 export function AssignmentDetail({ assignment }: { assignment: Assignment }): ReactElement {
   // False in the first render, so that the screen opens before the lower sections are built.
@@ -22,6 +23,7 @@ export function AssignmentDetail({ assignment }: { assignment: Assignment }): Re
     <HeroPage title={assignment.name} hero={<HeroImage assignment={assignment} />}>
       <View className="gap-3">
         <DetailHeading assignment={assignment} />
+        <UnlistedNotice assignment={assignment} />
         <DetailActions assignment={assignment} />
       </View>
       <LightSection assignment={assignment} />

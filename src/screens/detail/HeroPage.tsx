@@ -21,8 +21,8 @@ import { IMAGE_SIZE } from '@/services/imagery/streetImagery';
 
 const BAR_PADDING = 10;
 /** Dark enough for a white status bar over a white map. */
-const SCRIM_COLORS = ['#000000A6', '#0000008C', '#00000000'] as const;
-const SCRIM_OVERHANG = 36;
+const SCRIM_COLORS = ['#00000094', '#00000085', '#00000047', '#00000014', '#00000000'] as const;
+const SCRIM_OVERHANG = 72;
 const TOP_EDGE = { position: 'absolute', top: 0, left: 0, right: 0 } as const;
 
 type HeroPageProps = { title: string; hero: ReactNode; children: ReactNode };
@@ -73,7 +73,6 @@ export function HeroPage({ title, hero, children }: HeroPageProps): ReactElement
       ) : (
         <LinearGradient
           colors={SCRIM_COLORS}
-          locations={[0, 0.45, 1]}
           style={{ ...TOP_EDGE, height: top + SCRIM_OVERHANG, pointerEvents: 'none' }}
         />
       )}

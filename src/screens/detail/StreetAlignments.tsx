@@ -34,7 +34,7 @@ export function StreetAlignments({
           variant="chip"
           color={reachableAlignments.length > 0 ? 'golden' : 'secondary'}
         >
-          {describeAlignments(alignments, streetName, is24Hour)}
+          {describeAlignments(alignments, span, streetName, is24Hour)}
         </IconText>
       </View>
       {reachableAlignments.map((epochMs) => (

@@ -65,7 +65,7 @@ export function StreetLightSection({ assignment }: { assignment: Assignment }): 
         )}
       </View>
       <AppText variant="metadata" color="secondary" className="-mt-1">
-        Direction only. Buildings, trees and clouds can block the sun.
+        Direction only. Buildings and trees can block the sun.
       </AppText>
     </DetailSection>
   );

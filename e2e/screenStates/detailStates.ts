@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Scenario } from '../support/app';
-import { openDetail, openPermitDetail, scrollToSection } from '../support/detail';
+import { openDetail, openMissingDetail, openPermitDetail, scrollToSection } from '../support/detail';
 import type { ScreenState } from './screenState';
 
 const PARADE = 'Five Boroughs Heritage Parade';
@@ -90,5 +90,19 @@ export const DETAIL_STATES: ScreenState[] = [
       await page.getByText('Location not mapped').first().waitFor();
       await scrollToSection(page, 'Where the sun is');
     },
+  },
+  {
+    name: 'detail-no-longer-listed',
+    open: async (page) => {
+await openMissingDetail(page, '2027-06-14');
+await page.getByText('This assignment is no longer listed').waitFor();
+},
+  },
+  {
+    name: 'detail-passed',
+    open: async (page) => {
+await openMissingDetail(page, '2027-06-10');
+await page.getByText('This assignment has passed').waitFor();
+},
   },
 ];

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { FakeScheduler } from '../../test/fakes/fakeScheduler';
 import { getRows, launchApp, type Scenario } from './app';
 import { buildPortalRow, servePortal } from './portal';
 
@@ -26,4 +27,22 @@ export async function scrollToSection(page: Page, name: string | RegExp): Promis
     heading.style.scrollMarginTop = '120px';
     heading.scrollIntoView();
   });
+}
+
+/** Presses a notification for an assignment on `date` that the app does not have. */
+export async function openMissingDetail(page: Page, date: string): Promise<void> {
+  await getRows(page).first().waitFor();
+  await page.evaluate(async (targetDate) => {
+    const { scheduler } = (window as unknown as { services: { scheduler: FakeScheduler } }).services;
+    await scheduler.schedule({
+      id: 'reminder:missing',
+      aliasIds: [],
+      kind: 'reminder',
+      fireAtMs: 0,
+      title: 'Harbor Day Parade',
+      body: '',
+      target: { date: targetDate, assignmentId: `1_${targetDate}` },
+    });
+    scheduler.pressAlert('reminder:missing');
+  }, date);
 }

@@ -24,7 +24,9 @@ function listCalendarEvents(page: Page) {
   return page.evaluate(() => (window as RecordingWindow).services!.calendar.events);
 }
 
-test('acceptance 2: a new three-hour full-closure parade shows 60 + 15 + 3 + 15 = 93', async ({ page }) => {
+test('acceptance 2: a new three-hour full-closure parade shows 60 + 15 + 3 + 15 = 93', async ({
+  page,
+}) => {
   await openPermitDetail(page);
 
   await expect(page.getByRole('img', { name: 'Score 93, Top tier' })).toBeVisible();
@@ -34,7 +36,9 @@ test('acceptance 2: a new three-hour full-closure parade shows 60 + 15 + 3 + 15 
   }
 });
 
-test('acceptance 5: a relaunch in airplane mode shows the cached list and opens Detail', async ({ page }) => {
+test('acceptance 5: a relaunch in airplane mode shows the cached list and opens Detail', async ({
+  page,
+}) => {
   await launchApp(page);
   await expect(getRows(page, PARADE)).toBeVisible();
   await page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
@@ -67,7 +71,9 @@ test('acceptance 7: the timeline highlights the overlap from 18:40 to 19:00', as
   expect([startMinute, endMinute]).toEqual([18 * 60 + 40, 19 * 60]);
 });
 
-test('acceptance 10: a free user adds to the calendar and shares with no paywall', async ({ page }) => {
+test('acceptance 10: a free user adds to the calendar and shares with no paywall', async ({
+  page,
+}) => {
   await openPermitDetail(page);
 
   await getButton(page, 'Add to calendar').click();
@@ -106,7 +112,9 @@ test('two broken images leave the illustration', async ({ page }) => {
   await expect(page.getByRole('img', { name: 'Parade illustration' })).toBeVisible();
 });
 
-test('a failed geocode shows the text, "Location not mapped" and the sun alone', async ({ page }) => {
+test('a failed geocode shows the text, "Location not mapped" and the sun alone', async ({
+  page,
+}) => {
   await openPermitDetail(page, { event_location: 'Location to be announced' });
 
   await expect(page.getByText('Location not mapped')).toBeVisible();
@@ -172,7 +180,9 @@ test('the back button works at the end of the page', async ({ page }) => {
   await expect(getRows(page)).toBeVisible();
 });
 
-test('a notification for a withdrawn assignment explains it and leads to the list', async ({ page }) => {
+test('a notification for a withdrawn assignment explains it and leads to the list', async ({
+  page,
+}) => {
   await launchApp(page);
   await openMissingDetail(page, '2027-06-13');
   await expect(page.getByText('This assignment is no longer listed')).toBeVisible();

@@ -1,7 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import type { Scenario } from '../support/app';
-import { openDetail, openMissingDetail, openPermitDetail, scrollToSection } from '../support/detail';
+import {
+  openDetail,
+  openMissingDetail,
+  openPermitDetail,
+  scrollToSection,
+} from '../support/detail';
 import type { ScreenState } from './screenState';
 
 const PARADE = 'Five Boroughs Heritage Parade';
@@ -94,15 +99,15 @@ export const DETAIL_STATES: ScreenState[] = [
   {
     name: 'detail-no-longer-listed',
     open: async (page) => {
-await openMissingDetail(page, '2027-06-14');
-await page.getByText('This assignment is no longer listed').waitFor();
-},
+      await openMissingDetail(page, '2027-06-14');
+      await page.getByText('This assignment is no longer listed').waitFor();
+    },
   },
   {
     name: 'detail-passed',
     open: async (page) => {
-await openMissingDetail(page, '2027-06-10');
-await page.getByText('This assignment has passed').waitFor();
-},
+      await openMissingDetail(page, '2027-06-10');
+      await page.getByText('This assignment has passed').waitFor();
+    },
   },
 ];

@@ -33,7 +33,8 @@ export async function scrollToSection(page: Page, name: string | RegExp): Promis
 export async function openMissingDetail(page: Page, date: string): Promise<void> {
   await getRows(page).first().waitFor();
   await page.evaluate(async (targetDate) => {
-    const { scheduler } = (window as unknown as { services: { scheduler: FakeScheduler } }).services;
+    const { scheduler } = (window as unknown as { services: { scheduler: FakeScheduler } })
+      .services;
     await scheduler.schedule({
       id: 'reminder:missing',
       aliasIds: [],

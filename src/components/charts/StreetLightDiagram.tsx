@@ -19,7 +19,7 @@ const GROUND_RADII = [30, 58, RING_RADIUS, 126, 170];
 const FIGURE_HEIGHT = 16;
 const MAX_SHADOW_LENGTH = 54;
 /** The sky takes its sunrise or sunset colour below this altitude. */
-const WARM_SKY_ALTITUDE_DEG = 25;
+const WARM_SKY_ALTITUDE_DEG = 14;
 
 type StreetLightDiagramProps = { site: LightSite; streetLight: StreetLight };
 

@@ -2,7 +2,8 @@ import { formatStreetName } from './streetName';
 
 function formatEntry(entry: string): string {
   const isStretch = entry.includes(' between ') && !entry.includes(':');
-  if (!isStretch) return entry;
+  // The portal prints a dash as "?".
+  if (!isStretch) return entry.replaceAll(' ? ', ' – ');
   return entry
     .split(/( between | and )/)
     .map((part, index) => (index % 2 === 0 ? formatStreetName(part) : part))

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { KitSuggestions } from '@/components/kit/KitSuggestions';
@@ -14,19 +14,22 @@ import { PermitSection } from './PermitSection';
 import { ScoreSection } from './ScoreSection';
 import { StreetLightSection } from './StreetLightSection';
 import { UnlistedNotice } from './UnlistedNotice';
+import { useRenderStages } from './useRenderStages';
 
 export function AssignmentDetail({ assignment }: { assignment: Assignment }): ReactElement {
-  // False in the first render, so that the screen opens before the lower sections are built.
-  const isComplete = useDeferredValue(true, false);
+  const { isPastFirstFrame, isComplete } = useRenderStages();
 
   return (
-    <HeroPage title={assignment.name} hero={<HeroImage assignment={assignment} />}>
+    <HeroPage
+      title={assignment.name}
+      hero={isPastFirstFrame && <HeroImage assignment={assignment} />}
+    >
       <View className="gap-3">
         <DetailHeading assignment={assignment} />
         <UnlistedNotice assignment={assignment} />
         <DetailActions assignment={assignment} />
       </View>
-      <LightSection assignment={assignment} />
+      {isPastFirstFrame && <LightSection assignment={assignment} />}
       {isComplete && (
         <>
           <StreetLightSection assignment={assignment} />

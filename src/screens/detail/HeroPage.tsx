@@ -54,7 +54,7 @@ export function HeroPage({ title, hero, children }: HeroPageProps): ReactElement
           className="absolute inset-x-0 -top-[600px] h-[600px]"
           style={{ backgroundColor: SKY_COLORS.night }}
         />
-        <View style={{ height: heroHeight }}>{hero}</View>
+        <View style={{ height: heroHeight, backgroundColor: SKY_COLORS.horizon }}>{hero}</View>
         <View className="gap-6 px-4 pt-3.5" style={{ paddingBottom: bottom + 24 }}>
           {children}
         </View>

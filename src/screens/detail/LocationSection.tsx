@@ -29,7 +29,7 @@ function LocationEntries({ locationText }: { locationText: string }): ReactEleme
     isCollapsible && !isExpanded ? entries.slice(0, COLLAPSED_ENTRY_COUNT) : entries;
 
   return (
-    <View className={`items-start gap-1 px-4 pt-3.5 ${isCollapsible ? '' : 'pb-3.5'}`}>
+    <View className={`items-start gap-2 px-4 pt-3.5 ${isCollapsible ? '' : 'pb-3.5'}`}>
       {shownEntries.map((entry) => (
         <AppText selectable key={entry} variant="callout">
           {entry}

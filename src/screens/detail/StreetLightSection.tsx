@@ -34,6 +34,7 @@ export function StreetLightSection({ assignment }: { assignment: Assignment }): 
   const alignments = useMemo(() => findAlignments(site), [site]);
 
   const hasStreet = site.bearingDeg !== null;
+  const streetName = result?.streetName ?? null;
   const span = getSliderSpan(assignment, light);
   const defaultMs = getDefaultSliderMs(assignment, light, nowMs);
   const epochMs = clamp(selectedMs ?? defaultMs, span.startMs, span.endMs);
@@ -43,8 +44,10 @@ export function StreetLightSection({ assignment }: { assignment: Assignment }): 
   return (
     <DetailSection title={hasStreet ? 'Light on this street' : 'Where the sun is'}>
       <View className="overflow-hidden rounded-2xl bg-surface">
-        <StreetLightDiagram site={site} streetLight={streetLight} />
-        <SunReadout epochMs={epochMs} streetLight={streetLight} />
+        <View>
+          <StreetLightDiagram site={site} streetLight={streetLight} />
+          <SunReadout epochMs={epochMs} streetLight={streetLight} streetName={streetName} />
+        </View>
         {/* The slider stands above the text, whose height changes while it is dragged. */}
         <View className="px-1 pt-1">
           <TimeSlider span={span} light={light} valueMs={epochMs} onChange={setSelectedMs} />
@@ -58,7 +61,7 @@ export function StreetLightSection({ assignment }: { assignment: Assignment }): 
         {hasStreet && (
           <StreetAlignments
             alignments={alignments}
-            streetName={result?.streetName ?? 'the street'}
+            streetName={streetName ?? 'the street'}
             span={span}
             onSelect={setSelectedMs}
           />

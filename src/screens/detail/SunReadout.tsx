@@ -10,14 +10,14 @@ import { getMinuteOfDay } from '@/lib/time/newYorkTime';
 const PILL_CLASS_NAME = 'flex-row items-baseline gap-1 rounded-full px-2.5 py-1';
 const PILL_STYLE = { backgroundColor: `${SKY_COLORS.night}B3` };
 
-type SunReadoutProps = { epochMs: number; streetLight: StreetLight };
+type SunReadoutProps = { epochMs: number; streetLight: StreetLight; streetName: string | null };
 
-/** The time and the sun's altitude in the diagram's top corners, where larger text would cover it. */
-export function SunReadout({ epochMs, streetLight }: SunReadoutProps): ReactElement {
+/** Labels in the diagram's corners. They do not scale: the text below repeats them. */
+export function SunReadout({ epochMs, streetLight, streetName }: SunReadoutProps): ReactElement {
   const textProps = { color: 'on-sky', maxFontSizeMultiplier: 1 } as const;
 
   return (
-    <View aria-hidden className="absolute inset-x-2.5 top-2.5 flex-row justify-between">
+    <View aria-hidden className="absolute inset-2.5 flex-row items-start justify-between">
       <View className={PILL_CLASS_NAME} style={PILL_STYLE}>
         <TimeText minuteOfDay={getMinuteOfDay(epochMs)} color="on-sky" maxFontScale={1} />
       </View>
@@ -28,6 +28,16 @@ export function SunReadout({ epochMs, streetLight }: SunReadoutProps): ReactElem
           </AppText>
           <AppText variant="caption" {...textProps}>
             up
+          </AppText>
+        </View>
+      )}
+      {streetName && (
+        <View
+          className={`absolute bottom-0 left-0 max-w-[44%] ${PILL_CLASS_NAME}`}
+          style={PILL_STYLE}
+        >
+          <AppText variant="chip" numberOfLines={1} className="shrink" {...textProps}>
+            {streetName}
           </AppText>
         </View>
       )}

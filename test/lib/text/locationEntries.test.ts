@@ -8,3 +8,7 @@ test('each distinct stretch is listed with edited street names', () => {
     'Bryant Park: Lawn',
   ]);
 });
+
+test('the portal’s question mark for a dash is repaired', () => {
+  expect(listLocationEntries('Beach: Bays 14 ? 16')).toEqual(['Beach: Bays 14 – 16']);
+});

@@ -12,6 +12,7 @@ import type { Assignment } from '@/lib/permits/assignment';
 import { BOROUGH_LABELS } from '@/lib/permits/borough';
 import { formatEventTimes, getEventPhase, isWithinDay } from '@/lib/permits/eventTiming';
 import { BAND_LABELS, getImpactBand } from '@/lib/scoring/impactBand';
+import { bindUnits } from '@/lib/text/bindUnits';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/layout';
 import { formatDayHeading } from '@/lib/time/formatDate';
 import { getMinuteOfDay } from '@/lib/time/newYorkTime';
@@ -43,7 +44,7 @@ function EventSchedule({ assignment }: { assignment: Assignment }): ReactElement
         </View>
       ) : (
         <AppText variant="time" color="accent" className="shrink">
-          {times}
+          {bindUnits(times)}
         </AppText>
       )}
       {phase === 'running' && (
@@ -69,7 +70,7 @@ export function DetailHeading({ assignment }: { assignment: Assignment }): React
     color: `band-${band}`,
     maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
   } as const;
-  const distance = distanceKm !== null && formatDistance(distanceKm).replace(' ', '\u00A0');
+  const distance = distanceKm !== null && bindUnits(formatDistance(distanceKm));
 
   return (
     <View className="gap-1.5">

@@ -12,6 +12,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { countGoldenMinutes } from '@/lib/light/lightTimes';
 import { describeGoldenOverlap } from '@/lib/light/timeline';
 import type { Assignment } from '@/lib/permits/assignment';
+import { bindUnits } from '@/lib/text/bindUnits';
 import { getMinuteOfDay } from '@/lib/time/newYorkTime';
 
 import { DetailSection } from './DetailSection';
@@ -42,7 +43,9 @@ export function LightSection({ assignment }: { assignment: Assignment }): ReactE
     >
       <View className="gap-1">
         <LightTimeline event={assignment} light={light} />
-        <AppText variant="callout">{describeGoldenOverlap(assignment, light, is24Hour)}</AppText>
+        <AppText variant="callout">
+          {bindUnits(describeGoldenOverlap(assignment, light, is24Hour))}
+        </AppText>
       </View>
       <View className="flex-row flex-wrap gap-y-2 rounded-2xl bg-surface py-2.5">
         {times.map(([label, epochMs, color]) => (

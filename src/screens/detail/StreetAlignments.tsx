@@ -6,6 +6,7 @@ import { is24HourAtom } from '@/atoms/clockAtoms';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { IconText } from '@/components/text/IconText';
 import { describeAlignments } from '@/lib/light/describeStreetLight';
+import { bindUnits } from '@/lib/text/bindUnits';
 import { formatTime } from '@/lib/time/formatTime';
 import { containsInstant, type TimeSpan } from '@/lib/time/timeSpan';
 
@@ -28,13 +29,13 @@ export function StreetAlignments({
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-4 border-t-hairline border-separator px-4">
-      <View className="grow basis-40 py-3">
+      <View className="grow basis-32 py-3">
         <IconText
           icon="white-balance-sunny"
           variant="chip"
           color={reachableAlignments.length > 0 ? 'golden' : 'secondary'}
         >
-          {describeAlignments(alignments, span, streetName, is24Hour)}
+          {bindUnits(describeAlignments(alignments, span, streetName, is24Hour))}
         </IconText>
       </View>
       {reachableAlignments.map((epochMs) => (

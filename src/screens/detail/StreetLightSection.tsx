@@ -13,6 +13,7 @@ import { describeStreetLight } from '@/lib/light/describeStreetLight';
 import { getDefaultSliderMs, getSliderSpan } from '@/lib/light/sliderSpan';
 import { computeStreetLight, findAlignments } from '@/lib/light/streetLight';
 import type { Assignment } from '@/lib/permits/assignment';
+import { bindUnits } from '@/lib/text/bindUnits';
 import { clamp } from '@/utils/clamp';
 
 import { DetailSection } from './DetailSection';
@@ -55,7 +56,7 @@ export function StreetLightSection({ assignment }: { assignment: Assignment }): 
         <View accessible className="gap-0.5 px-4 py-3">
           <AppText variant="rowName">{title}</AppText>
           <AppText variant="callout" color="secondary">
-            {sentence}
+            {bindUnits(sentence)}
           </AppText>
         </View>
         {hasStreet && (

@@ -39,7 +39,8 @@ function buildPermitState(
     name,
     scenario: { loading: true },
     open: async (page) => {
-      await openPermitDetail(page, fields);
+      const fontScale = new URL(page.url()).searchParams.get('fontScale') ?? false;
+      await openPermitDetail(page, fields, { fontScale });
       if (section) await scrollToSection(page, section);
     },
   };
@@ -87,15 +88,11 @@ export const DETAIL_STATES: ScreenState[] = [
     start_date_time: '2027-06-12T10:00:00.000',
     end_date_time: '2027-06-15T20:00:00.000',
   }),
-  {
-    name: 'detail-not-mapped',
-    scenario: { loading: true },
-    open: async (page) => {
-      await openPermitDetail(page, { event_location: 'Location to be announced' });
-      await page.getByText('Location not mapped').first().waitFor();
-      await scrollToSection(page, 'Where the sun is');
-    },
-  },
+  buildPermitState(
+    'detail-not-mapped',
+    { event_location: 'Location to be announced' },
+    'Where the sun is',
+  ),
   {
     name: 'detail-no-longer-listed',
     open: async (page) => {

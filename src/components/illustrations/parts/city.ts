@@ -24,10 +24,10 @@ export function drawBlock(x: number, roofY: number, width: number): string {
 export function drawSkyline(minRoofY: number, maxRoofY: number, seed: number): string {
   return repeatPath(24, (index) => {
     const x = index * 17 - 6;
-    const width = 14 + 9 * sampleNoise(seed + index);
+    const width = 17.5 + 6 * sampleNoise(seed + index);
     const roofY = minRoofY + (maxRoofY - minRoofY) * sampleNoise(2 * seed + index);
     const setback = index % 3 === 1 ? '' : drawRect(x + 3, roofY - 5, width - 6, 6);
-    const mast = index % 5 === 2 ? drawRect(x + width / 2, roofY - 14, 1, 10) : '';
+    const mast = index % 5 === 2 ? drawRect(x + width / 2, roofY - 14, 1, 15) : '';
     return drawBlock(x, roofY, width) + setback + mast;
   });
 }
@@ -145,18 +145,20 @@ export function drawFoliage(x: number, y: number, radius: number): string {
   });
 }
 
+/** Clear of the status bar in the frame, and of the share card's heading in a square crop. */
+const CLOUD_YS = [-62, -28, 60, 86];
+
 /** Long flat clouds, which also fill the extra sky of a square crop. */
 export function drawClouds(seed: number): string {
-  return repeatPath(5, (index) => {
+  return CLOUD_YS.map((y, index) => {
     const x = ((index * 163 + seed * 47) % 380) - 30;
-    const y = index * 36 - 62;
     const width = 60 + 60 * sampleNoise(seed + index);
     return (
       drawCapsule([x, y], [x + width, y], 3.5) +
       drawCapsule([x + 0.3 * width, y - 6], [x + 0.7 * width, y - 6], 3.5) +
       drawCapsule([x + 0.55 * width, y + 6], [x + 1.25 * width, y + 6], 2.6)
     );
-  });
+  }).join('');
 }
 
 /** Small squares scattered over a band of the frame: stars, confetti or distant windows. */

@@ -1,5 +1,13 @@
 import { SCENE_HEIGHT, SCENE_WIDTH } from './layers';
-import { drawArch, drawCapsule, drawCircle, type Point, repeatPath, sampleNoise } from './shapes';
+import {
+  drawArch,
+  drawCapsule,
+  drawCircle,
+  drawLine,
+  type Point,
+  repeatPath,
+  sampleNoise,
+} from './shapes';
 
 /** The middle and end joints of a limb, for a figure 100 tall that faces right, with y upwards. */
 type Limb = [jointX: number, jointY: number, endX: number, endY: number];
@@ -99,9 +107,12 @@ export function drawFigureParts(figure: Figure): { head: string; top: string; le
     return drawLimb(toPoint(0, 50), limb, 6.2) + shoe;
   }
 
-  const torso = figure.hasCoat
-    ? drawCapsule(toPoint(1, 75), toPoint(-1, 42), 8.5 * unit, 11.5 * unit)
-    : drawCapsule(toPoint(1, 74), toPoint(0, 54), 9.4 * unit, 7.8 * unit);
+  const coatPoints = [toPoint(-7.5, 60), toPoint(7.5, 60), toPoint(13, 29), toPoint(-16, 30)];
+  // Mirroring reverses the winding.
+  if (figure.isFacingLeft) coatPoints.reverse();
+  const torso =
+    drawCapsule(toPoint(1, 74), toPoint(0, 54), 9.4 * unit, 7.8 * unit) +
+    (figure.hasCoat ? `${drawLine(...coatPoints)}z` : '');
   return {
     head:
       drawCircle(...toPoint(2.5, 93), 6.2 * unit, 7 * unit) +

@@ -4,7 +4,10 @@ export type Point = [x: number, y: number];
 
 /** A template tag for SVG path data that rounds its numbers to one decimal. */
 export function formatPath(strings: TemplateStringsArray, ...values: number[]): string {
-  return String.raw({ raw: strings }, ...values.map((value) => Math.round(value * 10) / 10));
+  return values.reduce<string>(
+    (path, value, index) => `${path}${Math.round(value * 10) / 10}${strings[index + 1]}`,
+    strings[0] ?? '',
+  );
 }
 
 /** A deterministic pseudo-random number in [0, 1). */

@@ -6,6 +6,7 @@ import {
   drawFoliage,
   drawGround,
   drawSkyline,
+  drawSpecks,
   drawWaterTower,
 } from '@/components/illustrations/parts/city';
 import { drawFigures, type Figure } from '@/components/illustrations/parts/figures';
@@ -24,11 +25,12 @@ import {
   getPolarPoint,
   type Point,
   repeatPath,
+  sampleNoise,
 } from '@/components/illustrations/parts/shapes';
 
 const INK = '#1E1638';
 const MARBLE = '#FFEDE4';
-const SHADE = '#B99AC4';
+const SHADE = '#B08BB8';
 const ARCH_X = 195;
 const PLAZA_Y = 218;
 const PROCESSION_Y = 236;
@@ -36,13 +38,13 @@ const PROCESSION_Y = 236;
 /** A candlelit procession past the Washington Square Arch at dawn. */
 export function buildCeremonyScene(): Scene {
   const arch = 'M141 218V112h-4v-5h5V90h-2v-4h110v4h-2v17h5v5h-4v106h-29v-66a25 25 0 0 0-50 0v66z';
-  const walkers = [26, 62, 98, 132, 258, 292, 328, 364].map((x, index): Figure => ({
+  const walkers = [34, 62, 96, 122, 268, 296, 330, 356].map((x, index): Figure => ({
     x,
     groundY: PROCESSION_Y,
-    height: index % 3 === 1 ? 42 : 47,
+    height: 42 + 13 * sampleNoise(index + 2),
     arms: 'holding',
-    legs: index % 2 === 0 ? 'standing' : 'walking',
-    hasCoat: true,
+    legs: index % 3 === 0 ? 'standing' : 'walking',
+    hasCoat: index % 3 !== 1,
     isFacingLeft: x > ARCH_X,
   }));
   const flames = walkers.map(({ x, height, isFacingLeft }): Point => [
@@ -53,37 +55,41 @@ export function buildCeremonyScene(): Scene {
   const people = drawFigures(...walkers);
 
   return {
-    skyColors: ['#3A3384', '#6A5AAE', '#D796C0', '#FFDDC2'],
-    sun: { x: 84, y: 150, radius: 24, color: '#FFF5E6' },
+    skyColors: ['#232768', '#454596', '#B878B4', '#FFCFA8'],
+    sun: { x: 88, y: 160, radius: 30, color: '#FFF5E6' },
     inkColor: INK,
     layers: [
       fillPaths('#FFDDE62E', drawClouds(3)),
       fillPaths(
-        '#C795C0',
-        drawSkyline(166, 192, 29),
+        '#8F66A8',
+        drawSkyline(170, 192, 29),
         drawEmpireState(ARCH_X, 136),
-        drawWaterTower(318, 150, 13),
-        drawBlock(300, 150, 36),
+        drawWaterTower(292, 160, 13),
+        drawBlock(274, 160, 36),
+      ),
+      fillPaths('#FFD9E6', drawSpecks(120, 200, 1.8, 26, 13)),
+      strokePaths(
+        '#4A3470',
+        3,
+        'M14 218q4-36-6-62M15 190q8-18 24-30M378 218q-6-40 4-70M375 186q-8-16-26-26',
       ),
       fillPaths(
-        '#F4B3C8',
-        drawFoliage(8, 168, 42),
-        drawFoliage(112, 188, 28),
-        drawFoliage(282, 184, 32),
-        drawFoliage(378, 160, 46),
+        '#C8679F',
+        drawFoliage(4, 146, 40),
+        drawFoliage(42, 152, 20),
+        drawFoliage(388, 138, 44),
+        drawFoliage(346, 150, 22),
       ),
       fillPaths(
-        '#DE8FB6',
-        drawFoliage(-2, 190, 34),
-        drawFoliage(56, 200, 30),
-        drawFoliage(334, 194, 32),
-        drawFoliage(394, 186, 34),
-        drawRect(0, 204, 150, 16),
-        drawRect(240, 204, 150, 16),
+        '#F7A6C4',
+        drawFoliage(-2, 132, 30),
+        drawFoliage(34, 143, 17),
+        drawFoliage(380, 122, 30),
+        drawFoliage(343, 143, 15),
       ),
-      fillPaths('#E9BCC4', drawGround(PLAZA_Y)),
-      castShadow('#A682B8', PLAZA_Y, 1.1, arch),
-      { ...fillPaths('#8F73AE', arch), transform: 'translate(8 0)' },
+      fillPaths('#F2B9AE', drawGround(PLAZA_Y)),
+      castShadow('#8F66A8', PLAZA_Y, 1.1, arch),
+      { ...fillPaths('#644C94', arch), transform: 'translate(8 0)' },
       fillPaths(MARBLE, arch),
       fillPaths(
         SHADE,
@@ -125,7 +131,7 @@ export function buildCeremonyScene(): Scene {
         drawBird(338, 98, 5),
         drawBird(116, 108, 6),
       ),
-      castShadow('#5A458AB3', PROCESSION_Y, 1.1, people),
+      castShadow('#4A3470B3', PROCESSION_Y, 1.1, people),
       strokePaths(
         INK,
         1.1,

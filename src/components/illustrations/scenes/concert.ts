@@ -40,14 +40,14 @@ function drawBeam(originX: number, angleDeg: number): string {
 export function buildConcertScene(): Scene {
   const band = drawFigures(
     { x: 156, groundY: STAGE_Y, height: 46, arms: 'holding', legs: 'braced', isFacingLeft: true },
-    { x: 193, groundY: STAGE_Y, height: 52, arms: 'waving', legs: 'braced', isFacingLeft: true },
+    { x: 193, groundY: STAGE_Y, height: 52, arms: 'atFace', legs: 'braced', isFacingLeft: true },
     { x: 232, groundY: STAGE_Y - 2, height: 42, arms: 'raised', legs: 'standing' },
   );
   const instruments = [
     drawCircle(160, 189, 6.5, 5.5),
     drawCapsule([158, 188], [137, 176], 1.4),
-    drawCapsule([203, STAGE_Y], [201, 168], 0.6),
-    drawCapsule([201, 168], [198, 166], 1.3),
+    drawCapsule([178, STAGE_Y], [182, 167], 0.6),
+    drawCapsule([182, 167], [186, 165], 1.3),
     drawCircle(232, 203, 9),
     drawRect(217, 192, 9, 6),
     drawRect(239, 192, 9, 6),
@@ -60,7 +60,7 @@ export function buildConcertScene(): Scene {
 
   return {
     skyColors: ['#080A2E', '#141557', '#33279A', '#7B3FC0'],
-    sun: { x: 322, y: 84, radius: 12, color: '#E6E3FF' },
+    sun: { x: 356, y: 92, radius: 12, color: '#E6E3FF' },
     inkColor: INK,
     layers: [
       fillPaths('#E6E3FFB3', drawSpecks(-130, 110, 1.1, 70, 3)),
@@ -106,7 +106,7 @@ export function buildConcertScene(): Scene {
       ...addRimLight(
         '#FF7AD1',
         0,
-        fillPaths(INK, drawCrowd({ headY: 246, headRadius: 7, seed: 12, raisedArmRatio: 0.55 })),
+        fillPaths(INK, drawCrowd({ headY: 246, headRadius: 7, seed: 12, raisedArmRatio: 0.25 })),
       ),
     ],
   };

@@ -54,19 +54,20 @@ export function buildFestivalScene(): Scene {
     getPolarPoint(HUB, WHEEL_RADIUS, 30 * index + 15),
   );
   const wires = [
-    listWirePoints([66, 122], [326, 168], 20, 18),
-    listWirePoints([66, 176], [326, 112], 24, 18),
+    listWirePoints([66, 120], [150, 119], 14, 7),
+    listWirePoints([240, 119], [326, 112], 14, 7),
+    listWirePoints([66, 166], [326, 164], 22, 19),
   ];
   const pennantPoints = wires.flatMap((wire) => wire.slice(1, -1));
   const tentXs = [118, 272];
 
   return {
     skyColors: ['#33156B', '#6A2690', '#E2527A', '#FFB04F'],
-    sun: { x: 195, y: 178, radius: 40, color: CREAM },
+    sun: { x: 195, y: 162, radius: 38, color: CREAM },
     inkColor: INK,
     layers: [
       fillPaths('#FFB3C724', drawClouds(2)),
-      fillPaths('#C8527699', drawSkyline(186, 208, 5)),
+      fillPaths('#D9627A', drawSkyline(186, 208, 5)),
       strokePaths(
         '#5B1D5E',
         0.9,

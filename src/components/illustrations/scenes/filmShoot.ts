@@ -48,7 +48,7 @@ export function buildFilmShootScene(): Scene {
   }));
   const doorXs = houses.map(({ x }) => x + 45);
   const actors = drawFigures(
-    { x: 284, groundY: STREET_Y, height: 60, arms: 'holding', legs: 'walking', hasCoat: true },
+    { x: 284, groundY: STREET_Y, height: 60, arms: 'holding', legs: 'walking' },
     {
       x: 316,
       groundY: STREET_Y,
@@ -86,13 +86,13 @@ export function buildFilmShootScene(): Scene {
         drawWaterTower(362, 122, 13),
       ),
       fillPaths('#15555E', ...houses.filter((_, index) => index % 2 === 1).map(drawWall)),
-      fillPaths('#F2925299', 'M52 128L390 138V260H236L46 142z'),
-      fillPaths('#FFC98059', 'M52 131L390 176V260H330L48 139z'),
-      fillPaths('#082D37', ...houses.map((house) => drawTrim(house) + drawWindows(house))),
+      fillPaths('#F0813FD9', 'M52 128L390 138V260H236L46 142z'),
+      fillPaths('#FFC980A6', 'M52 131L390 176V260H330L48 139z'),
+      fillPaths('#082D3799', ...houses.map((house) => drawTrim(house) + drawWindows(house))),
       fillPaths('#FFD98C', ...houses.map((house) => drawWindows(house, 0.2))),
-      fillPaths('#082D37', ...doorXs.map((x) => drawArch(x, 204, 7.5, 28) + drawStoop(x))),
+      fillPaths('#082D37A6', ...doorXs.map((x) => drawArch(x, 204, 7.5, 28) + drawStoop(x))),
       strokePaths(
-        '#082D37',
+        '#082D37A6',
         0.8,
         ...doorXs.map(
           (x) =>
@@ -100,11 +100,11 @@ export function buildFilmShootScene(): Scene {
             repeatPath(7, (index) => formatPath`M${x - 40 + 4 * index} 210v12`),
         ),
       ),
-      fillPaths('#0A3540', drawGround(SIDEWALK_Y)),
+      fillPaths('#15555E', drawGround(SIDEWALK_Y)),
       fillPaths('#E8A867', 'M175 222H390V260H236z'),
       fillPaths('#FFD9A0', drawCircle(304, 241, 68, 13)),
       castShadow('#0A3540CC', STREET_Y, 1.6, actors),
-      ...addRimLight(LAMP, -1.2, fillPaths('#B3262E', actors)),
+      ...addRimLight(LAMP, -1.2, fillPaths('#9E1426', actors)),
       strokePaths(
         INK,
         2,

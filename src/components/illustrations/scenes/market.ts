@@ -11,7 +11,7 @@ import {
   drawWindows,
   type Tenement,
 } from '@/components/illustrations/parts/city';
-import { drawFigures, type Figure } from '@/components/illustrations/parts/figures';
+import { drawFigureParts, drawFigures } from '@/components/illustrations/parts/figures';
 import {
   addRimLight,
   castShadow,
@@ -59,14 +59,16 @@ export function buildMarketScene(): Scene {
     { x: 85, roofY: 130, bayCount: 3, floorCount: 3 },
     { x: 323, roofY: 122, bayCount: 4, floorCount: 3 },
   ];
-  const vendors = STALL_XS.map((x): Figure => ({
-    x: x + 62,
-    groundY: 232,
-    height: 46,
-    arms: 'holding',
-    legs: 'standing',
-    isFacingLeft: true,
-  }));
+  const vendors = STALL_XS.map((x) =>
+    drawFigureParts({
+      x: x + 63,
+      groundY: 236,
+      height: 50,
+      arms: 'holding',
+      legs: 'standing',
+      isFacingLeft: true,
+    }),
+  );
   const shoppers =
     drawFigures(
       { x: 128, groundY: SHOPPER_Y, height: 60, arms: 'swinging', legs: 'walking', hasCoat: true },
@@ -83,10 +85,11 @@ export function buildMarketScene(): Scene {
 
   return {
     skyColors: ['#0B5C80', '#1583A0', '#7CCFCB', '#FFF0C4'],
-    sun: { x: 186, y: 128, radius: 22, color: '#FFFBE6' },
+    sun: { x: 186, y: 136, radius: 28, color: '#FFFBE6' },
     inkColor: INK,
     layers: [
-      fillPaths('#FFFFFF29', drawClouds(5), drawBird(150, 96, 6), drawBird(168, 86, 4)),
+      fillPaths('#FFFFFF29', drawClouds(5)),
+      fillPaths('#0B5C80', drawBird(150, 102, 6), drawBird(166, 92, 4)),
       fillPaths('#6FB8B8', drawSkyline(140, 160, 41)),
       fillPaths('#E3A56E', ...stoneTenements.map(drawWall)),
       fillPaths('#BF5639', ...brickTenements.map(drawWall)),
@@ -114,7 +117,8 @@ export function buildMarketScene(): Scene {
       ),
       fillPaths('#F2CF9B', drawGround(220)),
       fillPaths('#5A2A20', ...STALL_XS.map((x) => drawRect(x + 2, 176, STALL_WIDTH - 4, 52))),
-      fillPaths('#E39A68', drawFigures(...vendors)),
+      fillPaths('#C98355', ...vendors.map(({ head }) => head)),
+      fillPaths('#8FD0D0', ...vendors.map(({ top }) => top)),
       fillPaths(
         '#B9805C80',
         ...STALL_XS.map((x) => formatPath`M${x + 2} 232h92l${(x - 150) * 0.3 + 14} 28h-120z`),

@@ -21,6 +21,7 @@ import {
   formatPath,
   type Point,
   repeatPath,
+  sampleNoise,
 } from '@/components/illustrations/parts/shapes';
 
 const INK = '#15142E';
@@ -29,34 +30,83 @@ const CAB = '#FFC220';
 const VANISHING_POINT: Point = [195, 196];
 const CROSSING_Y = 234;
 
-/** A point of the street wall on `side` (-1 or 1), `distance` from the centre line. */
-function getWallPoint(side: number, distance: number, slope: number): Point {
-  return [VANISHING_POINT[0] + side * distance, VANISHING_POINT[1] - slope * distance];
+/** A building's front, between two x offsets from the vanishing point. */
+type Facade = { near: number; far: number; floorCount: number };
+
+/** A floor's height for each unit of offset from the vanishing point. */
+const FLOOR_SLOPE = 0.085;
+const NEAR_FACADES: Facade[] = [
+  { near: -200, far: -142, floorCount: 6 },
+  { near: 200, far: 150, floorCount: 7 },
+];
+const MIDDLE_FACADES: Facade[] = [
+  { near: -142, far: -108, floorCount: 5 },
+  { near: 150, far: 110, floorCount: 5 },
+];
+const FAR_FACADES: Facade[] = [
+  { near: -108, far: -80, floorCount: 9 },
+  { near: 110, far: 82, floorCount: 10 },
+];
+
+function getWallPoint(offsetX: number, floor: number): Point {
+  return [
+    VANISHING_POINT[0] + offsetX,
+    VANISHING_POINT[1] - floor * FLOOR_SLOPE * Math.abs(offsetX),
+  ];
 }
 
-function drawWallPanel(near: number, far: number, topSlope: number, bottomSlope: number): string {
-  return [-1, 1]
-    .map(
-      (side) =>
-        `${drawLine(getWallPoint(side, near, topSlope), getWallPoint(side, far, topSlope), getWallPoint(side, far, bottomSlope), getWallPoint(side, near, bottomSlope))}z`,
-    )
-    .join('');
+function drawPanel(near: number, far: number, topFloor: number, bottomFloor: number): string {
+  const [left, right] = [Math.min(near, far), Math.max(near, far)];
+  return `${drawLine(getWallPoint(left, topFloor), getWallPoint(right, topFloor), getWallPoint(right, bottomFloor), getWallPoint(left, bottomFloor))}z`;
+}
+
+/** The front with its cornice, and the side wall that rises behind its near edge. */
+function drawFacade({ near, far, floorCount }: Facade): string {
+  const [edgeX, roofY] = getWallPoint(near, floorCount);
+  return (
+    drawPanel(near, far, floorCount, -2) +
+    drawPanel(near, far * 0.975, floorCount + 0.2, floorCount - 0.1) +
+    drawRect(near < 0 ? edgeX - 30 : edgeX - 0.5, roofY, 30.5, 205 - roofY)
+  );
+}
+
+function drawFacadeWindows({ near, far, floorCount }: Facade, ratio: number): string {
+  const bayWidth = (far - near) / 4;
+  return drawGrid(
+    {
+      x: near + 0.3 * bayWidth,
+      y: -1,
+      columnCount: 4,
+      rowCount: floorCount + 1,
+      stepX: bayWidth,
+      stepY: 1,
+    },
+    (offsetX, floor) =>
+      sampleNoise(offsetX + 9 * floor) < ratio
+        ? drawPanel(offsetX, offsetX + 0.42 * bayWidth, floor + 0.6, floor)
+        : '',
+  );
 }
 
 /** The sun setting along a cross street, with a cab and people on the crosswalk. */
 export function buildOtherScene(): Scene {
-  const windows = repeatPath(9, (columnIndex) => {
-    const distance = 92 * 1.09 ** columnIndex;
-    return repeatPath(5, (rowIndex) =>
-      drawWallPanel(distance * 1.045, distance, 0.09 * rowIndex + 0.055, 0.09 * rowIndex),
-    );
-  });
+  const buildings = (
+    [
+      [FAR_FACADES, '#7F4C6C'],
+      [MIDDLE_FACADES, '#563860'],
+      [NEAR_FACADES, '#33294F'],
+    ] as const
+  ).flatMap(([facades, color]) => [
+    fillPaths(color, ...facades.map(drawFacade)),
+    fillPaths('#15142E66', ...facades.map((facade) => drawFacadeWindows(facade, 1))),
+    fillPaths('#FFBE73', ...facades.map((facade) => drawFacadeWindows(facade, 0.35))),
+  ]);
   const people =
     drawFigures(
-      { x: 132, groundY: CROSSING_Y, height: 56, arms: 'swinging', legs: 'walking', hasCoat: true },
-      { x: 196, groundY: CROSSING_Y, height: 60, arms: 'swinging', legs: 'walking' },
-      { x: 58, groundY: CROSSING_Y, height: 62, arms: 'atFace', legs: 'braced' },
-    ) + 'M64 175h9v2h5v5h-5v2h-9z';
+      { x: 148, groundY: CROSSING_Y, height: 56, arms: 'swinging', legs: 'walking', hasCoat: true },
+      { x: 198, groundY: CROSSING_Y, height: 60, arms: 'swinging', legs: 'walking' },
+      { x: 72, groundY: CROSSING_Y, height: 62, arms: 'atFace', legs: 'braced' },
+    ) + 'M78 175h9v2h5v5h-5v2h-9z';
   const stripes = repeatPath(
     11,
     (index) =>
@@ -64,8 +114,8 @@ export function buildOtherScene(): Scene {
   );
 
   return {
-    skyColors: ['#1B2559', '#37427F', '#C9787A', '#FFC56B'],
-    sun: { x: 195, y: 170, radius: 21, color: '#FFF6D9' },
+    skyColors: ['#16265E', '#2F4A94', '#E88F78', '#FFD06B'],
+    sun: { x: 195, y: 164, radius: 27, color: '#FFF6D9' },
     inkColor: INK,
     layers: [
       fillPaths('#FFC9A829', drawClouds(8)),
@@ -74,7 +124,7 @@ export function buildOtherScene(): Scene {
         drawBlock(150, 150, 18),
         drawBlock(160, 176, 16),
         drawBlock(214, 172, 14),
-        drawChrysler(230, 104),
+        drawChrysler(230, 92),
       ),
       fillPaths(
         '#B0676C',
@@ -84,23 +134,11 @@ export function buildOtherScene(): Scene {
         drawBlock(236, 142, 16),
         drawBlock(246, 124, 26),
       ),
-      fillPaths(
-        '#74476A',
-        drawBlock(96, 134, 34),
-        drawBlock(262, 140, 34),
-        drawWaterTower(112, 134, 14),
-        drawWaterTower(281, 140, 12),
-      ),
       fillPaths('#B0676C', drawGround(198)),
       fillPaths('#FFC56B', 'M180 198h30L350 260H40z'),
       fillPaths('#FFE3A6', 'M190 198h10l50 62H140z'),
-      fillPaths('#3A2F57', drawWallPanel(200, 88, 0.5, -0.17), drawWaterTower(352, 119, 20)),
-      fillPaths(
-        '#26204A',
-        drawWallPanel(200, 86, 0.52, 0.48),
-        drawWallPanel(200, 88, -0.04, -0.17),
-      ),
-      fillPaths('#F0A56E', windows),
+      fillPaths('#7F4C6C', drawWaterTower(98, 118, 14), drawWaterTower(316, 104, 15)),
+      ...buildings,
       fillPaths('#FFF6D9B3', stripes),
       castShadow('#3A2F57CC', CROSSING_Y, -0.5, people),
       fillPaths('#3A2F57CC', 'M262 234h104l24 14v12h-96z'),

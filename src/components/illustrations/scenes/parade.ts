@@ -41,7 +41,7 @@ const RED = '#E23B3B';
 const CREAM = '#FFF4DF';
 const BRASS = '#FFC94D';
 const STREET_Y = 236;
-const BALLOON_CENTER: Point = [268, 108];
+const BALLOON_CENTER: Point = [250, 100];
 
 function drawStar(outerRadius: number, innerRadius: number): string {
   const points = Array.from({ length: 10 }, (_, index) =>
@@ -57,7 +57,7 @@ function drawTrumpet(x: number): string {
 /** A marching band on the avenue, under a giant balloon. */
 export function buildParadeScene(): Scene {
   const tenements: Tenement[] = [
-    { x: -10, roofY: 124, bayCount: 3, floorCount: 4 },
+    { x: -10, roofY: 112, bayCount: 4, floorCount: 4 },
     { x: 338, roofY: 132, bayCount: 3, floorCount: 4 },
   ];
   const marchers = (
@@ -74,18 +74,23 @@ export function buildParadeScene(): Scene {
 
   return {
     skyColors: ['#123C8F', '#1F63C0', '#6DB1E6', '#FFE3BC'],
-    sun: { x: 78, y: 150, radius: 22, color: '#FFF7DC' },
+    sun: { x: 104, y: 142, radius: 24, color: '#FFF7DC' },
     inkColor: INK,
     layers: [
       fillPaths('#FFFFFF1F', drawClouds(1)),
-      fillPaths(
-        '#86A9DA',
-        drawSkyline(150, 180, 3),
-        drawEmpireState(160, 72),
-        drawChrysler(204, 112),
+      fillPaths('#8FB4E2', drawSkyline(150, 180, 3)),
+      ...addRimLight(
+        CREAM,
+        -1.2,
+        fillPaths('#5A86CC', drawEmpireState(160, 72), drawChrysler(198, 112)),
       ),
-      fillPaths('#B7C3E0', drawSkyline(182, 200, 8)),
-      fillPaths('#3F5FA8', ...tenements.map(drawWall), drawWaterTower(366, 130, 15)),
+      fillPaths('#C9D3EC', drawSkyline(178, 196, 8)),
+      fillPaths(
+        '#3F5FA8',
+        ...tenements.map(drawWall),
+        drawWaterTower(366, 130, 15),
+        drawWaterTower(46, 110, 12),
+      ),
       fillPaths(
         '#2C4688',
         ...tenements.map(drawTrim),
@@ -95,7 +100,7 @@ export function buildParadeScene(): Scene {
       strokePaths(
         '#FFF4DFAA',
         0.6,
-        'M250 132Q240 180 214 214M278 138Q286 180 304 214M266 128 260 214',
+        'M232 124Q228 180 212 214M260 130Q262 180 256 214M246 120 240 214',
       ),
       fillPaths(
         '#6582C0',
@@ -104,7 +109,7 @@ export function buildParadeScene(): Scene {
       strokePaths('#F09A2E', 11, drawStar(32, 18)),
       { ...strokePaths(BRASS, 8, drawStar(32, 18)), transform: 'translate(-1.4 -1)' },
       fillPaths(BRASS, drawStar(32, 18)),
-      strokePaths(CREAM, 2.4, 'M241 95l15-1l9-10'),
+      strokePaths(CREAM, 2.4, 'M223 87l15-1l9-10'),
       fillPaths('#F3C9A0', drawGround(222)),
       fillPaths(
         '#FFF4DF',
@@ -112,12 +117,15 @@ export function buildParadeScene(): Scene {
         repeatPath(7, (index) => drawRect(62 * index - 8, 248, 32, 2)),
       ),
       castShadow('#3A4A92B3', STREET_Y, 1.5, drawFigures(...marchers)),
-      strokePaths(INK, 1.3, 'M50 204V140M335 172l9-18'),
-      fillPaths(RED, 'M49 141q-10 6-21 2t-22 4l3 26q10-8 21-4t19-3z'),
-      fillPaths(CREAM, 'M49 150q-10 6-20 2t-22 4l1 8q10-8 21-4t20-3z'),
-      fillPaths(INK, ...parts.map(({ head, legs }) => head + legs)),
-      fillPaths(BRASS, 'M268 196q-7-14 4-30l6 3q-8 12-4 22z', drawCircle(280, 161, 9, 12)),
+      strokePaths(INK, 1.3, 'M50 204V123M335 172l9-18'),
+      fillPaths(INK, 'M50 126q-7 4-14 3v27q7 1 14-3z'),
+      fillPaths('#F57A2A', 'M23 125q-8-1-15 4l2 27q6-5 13-4z'),
+      fillPaths(CREAM, 'M36 129q-6-1-13-4v27q7 3 13 4z'),
+      fillPaths(INK, drawCircle(29.5, 141, 3.6), ...parts.map(({ head, legs }) => head + legs)),
+      fillPaths(BRASS, 'M266 198q-8-20 6-38l10 8q-12 10-8 26z', drawCircle(283, 157, 12, 15)),
       ...addRimLight(CREAM, -1, fillPaths(RED, ...parts.map(({ top }) => top), ...hats)),
+      strokePaths(BRASS, 4.5, 'M268 190q4 18 18 16'),
+      strokePaths(CREAM, 1.6, ...marchers.map(({ x }) => formatPath`M${x - 4} 206h9`)),
       fillPaths(
         CREAM,
         drawCircle(149, 202, 11),
@@ -130,7 +138,7 @@ export function buildParadeScene(): Scene {
         drawCircle(344, 154, 2.6),
         drawSpecks(92, 190, 2.6, 30, 7),
       ),
-      fillPaths('#B8741A', drawCircle(282, 161, 5, 8)),
+      fillPaths('#B8741A', drawCircle(286, 157, 7, 11)),
       fillPaths(RED, drawSpecks(96, 180, 2.8, 24, 31)),
       fillPaths(CREAM, drawSpecks(84, 180, 2.6, 34, 57)),
     ],

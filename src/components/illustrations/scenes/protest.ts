@@ -35,23 +35,24 @@ function drawGothicOpening(centerX: number): string {
   return formatPath`M${centerX - 12} 230h24V134q0-18-12-28q-12 10-12 28z`;
 }
 
-/** The cables on the right of the tower, or on its left for a `direction` of -1. */
+/** The main cable on the right of the tower, or on its left for a `direction` of -1. */
+function listCablePoints(direction: number): Point[] {
+  return listWirePoints([TOWER_X + 40 * direction, 88], [TOWER_X + 200 * direction, 168], 22, 16);
+}
+
 function drawStays(direction: number): string {
   const top: Point = [TOWER_X + 40 * direction, 88];
-  const cable = listWirePoints(top, [TOWER_X + 200 * direction, 168], 22, 16);
   return (
-    cable.map(([x, y]) => drawLine([x, y], [x, 232])).join('') +
+    listCablePoints(direction)
+      .map(([x, y]) => drawLine([x, y], [x, 232]))
+      .join('') +
     repeatPath(8, (index) => drawLine(top, [top[0] + 24 * (index + 1) * direction, 232]))
   );
 }
 
 /** A march with placards across the Brooklyn Bridge. */
 export function buildProtestScene(): Scene {
-  const cables = [-1, 1].map((direction) =>
-    drawLine(
-      ...listWirePoints([TOWER_X + 40 * direction, 88], [TOWER_X + 200 * direction, 168], 22, 16),
-    ),
-  );
+  const cables = [-1, 1].map((direction) => drawLine(...listCablePoints(direction)));
   const boards = PLACARDS.map(({ center, width, angleDeg }) =>
     drawTiltedRect(center, width, 0.66 * width, angleDeg),
   );
@@ -75,7 +76,7 @@ export function buildProtestScene(): Scene {
     inkColor: INK,
     layers: [
       fillPaths('#FF9A7026', drawClouds(4)),
-      fillPaths('#D5503A', drawSkyline(168, 204, 11), 'M312 260V140l4-22h5v-18h1v18h5l4 22v120z'),
+      fillPaths('#C43A32', drawSkyline(168, 204, 11), 'M312 260V140l4-22h5v-18h1v18h5l4 22v120z'),
       strokePaths('#5E1224B3', 0.55, drawStays(-1), drawStays(1)),
       strokePaths('#5E1224', 2.2, ...cables),
       ...addRimLight(

@@ -4,6 +4,7 @@ import {
   drawGround,
   drawSkyline,
   drawWaterTower,
+  drawWindows,
 } from '@/components/illustrations/parts/city';
 import { drawFigures, type Figure } from '@/components/illustrations/parts/figures';
 import {
@@ -11,7 +12,6 @@ import {
   castShadow,
   fillPaths,
   type Scene,
-  SCENE_WIDTH,
   strokePaths,
 } from '@/components/illustrations/parts/layers';
 import {
@@ -32,8 +32,8 @@ const PLAYER_Y = 238;
 export function buildSportScene(): Scene {
   const dunker: Figure = { x: 236, groundY: 200, height: 78, arms: 'dunking', legs: 'leaping' };
   const defenders = drawFigures(
-    { x: 160, groundY: PLAYER_Y, height: 66, arms: 'raised', legs: 'braced' },
-    { x: 78, groundY: PLAYER_Y, height: 62, arms: 'swinging', legs: 'walking' },
+    { x: 126, groundY: PLAYER_Y, height: 60, arms: 'holding', legs: 'braced' },
+    { x: 58, groundY: PLAYER_Y, height: 58, arms: 'swinging', legs: 'walking' },
   );
   const hoop = ['M318 238V128l-17-12l2-4l20 13v113z', drawRect(298, 90, 4, 42)];
   const carXs = [-30, 32, 94];
@@ -43,13 +43,13 @@ export function buildSportScene(): Scene {
   );
 
   return {
-    skyColors: ['#08453F', '#0F6B55', '#6DB36A', '#F6E58A'],
-    sun: { x: 238, y: 150, radius: 58, color: CHALK },
+    skyColors: ['#063F42', '#0B665F', '#5FB08C', '#FFE08F'],
+    sun: { x: 246, y: 152, radius: 60, color: CHALK },
     inkColor: INK,
     layers: [
       fillPaths('#E5F7B01F', drawClouds(7)),
       fillPaths(
-        '#5FA46B',
+        '#4C9877',
         drawSkyline(184, 200, 33),
         drawBlock(338, 140, 52),
         drawWaterTower(362, 140, 19),
@@ -63,15 +63,19 @@ export function buildSportScene(): Scene {
         ...carXs.map((x) =>
           repeatPath(5, (index) => drawRect(x + 4 + 11 * index, 149, 8, index % 2 === 0 ? 6 : 13)),
         ),
-        drawRect(0, 165, SCENE_WIDTH, 2.5),
-        drawRect(0, 175, SCENE_WIDTH, 2),
-        ...[22, 118, 352].map((x) => formatPath`M${x - 8} 176h20q-8 2-8 10v34h-4v-34q0-8-8-10z`),
+        drawRect(0, 165, 172, 2.5),
+        drawRect(0, 175, 172, 2),
+        drawBlock(156, 128, 34),
+        drawRect(154, 126, 38, 3),
+        drawWaterTower(171, 126, 13),
+        ...[22, 118].map((x) => formatPath`M${x - 8} 176h20q-8 2-8 10v34h-4v-34q0-8-8-10z`),
       ),
       strokePaths(
         STEEL,
         1,
-        repeatPath(25, (index) => formatPath`M${16 * index} 175l8-8l8 8`),
+        repeatPath(10, (index) => formatPath`M${16 * index} 175l8-8l8 8`),
       ),
+      fillPaths('#F6E58A', drawWindows({ x: 153, roofY: 126, bayCount: 2, floorCount: 3 })),
       strokePaths('#0F4A3A80', 0.5, fence, 'M0 184H390'),
       fillPaths('#D8693A', drawGround(COURT_Y)),
       fillPaths('#1F7A5C', 'M226 228H390v24H196z'),
@@ -82,7 +86,7 @@ export function buildSportScene(): Scene {
       ),
       castShadow('#06211B73', PLAYER_Y, -1.3, defenders),
       fillPaths('#06211B73', drawCircle(222, 242, 24, 2.6), 'M318 238h5l-36 22h-7z'),
-      strokePaths(CHALK, 0.9, 'M274 122l5 20l4-20l4 20l4-20l2 20l4-20M276 131h19M279 141h14'),
+      strokePaths(INK, 0.7, 'M274 122l5 20l4-20l4 20l4-20l2 20l4-20M276 131h19M279 141h14'),
       ...addRimLight(CHALK, 1, fillPaths(INK, defenders, drawFigures(dunker), ...hoop)),
       fillPaths('#F0642A', drawCircle(261, 106, 8), drawCapsule([273, 121], [298, 121], 1.5)),
       strokePaths(INK, 0.7, 'M254 103q8 0 14 6M264 98.600q-6 6-6 15'),

@@ -15,6 +15,7 @@ export function CardPreview({ children }: { children: ReactNode }): ReactElement
   return (
     <View
       className="min-h-10 flex-1 items-center justify-center overflow-hidden"
+      testID="card-preview"
       onLayout={handleLayout}
       onTouchEnd={Keyboard.dismiss}
     >

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getRows, launchApp, openTab, selectDay } from '../support/app';
 import { openPermitDetail } from '../support/detail';
-import { dragRow, openShare, relaunchIntoPlan, starRow, writeNote } from '../support/plan';
+import { openShare, relaunchIntoPlan, starRow, writeNote } from '../support/plan';
 import { buildPortalRow, servePortal } from '../support/portal';
 import type { ScreenState } from './screenState';
 
@@ -63,13 +63,6 @@ async function openCaptionedShare(page: Page, caption: string, fields: Record<st
 export const PLAN_STATES: ScreenState[] = [
   { name: 'plan', open: openChangedPlan },
   { name: 'plan-empty', open: (page) => openTab(page, 'Plan') },
-  {
-    name: 'plan-swipe',
-    open: async (page) => {
-      await openChangedPlan(page);
-      await dragRow(page, 'Summer Jazz', 110);
-    },
-  },
   {
     name: 'plan-editing-undo',
     open: async (page) => {

@@ -1,0 +1,6 @@
+import { TextInput } from 'react-native';
+
+/** `BottomSheetTextInput` calls this method on blur, and react-native-web lacks it. */
+export function polyfillTextInput(): void {
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+}

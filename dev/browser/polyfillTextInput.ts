@@ -1,6 +1,6 @@
 import { TextInput } from 'react-native';
 
-/** `BottomSheetTextInput` calls this method on blur, and react-native-web lacks it. */
+/** `BottomSheetTextInput` calls this method on blur, when no input has focus; react-native-web lacks it. */
 export function polyfillTextInput(): void {
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 }

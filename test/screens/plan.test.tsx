@@ -57,6 +57,18 @@ test('a screen reader’s action removes an item, with a haptic', async () => {
   expect(impactAsync).toHaveBeenCalled();
 });
 
+test('a double tap on a remove button spares the row that replaces it', async () => {
+  const nextItem = buildPlanItem(buildAssignment({ sourceId: '2', name: 'Book Fair' }));
+  const { storage } = await openPlan([item, nextItem]);
+  await pressButton('Edit plan');
+  jest.useFakeTimers();
+  await fireEvent.press(screen.getByRole('button', { name: 'Remove Harbor Day Parade' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Remove Book Fair' }));
+  jest.useRealTimers();
+
+  expect(storage.plan.read()).toEqual([nextItem]);
+});
+
 test('undo restores the item with its note', async () => {
   const { storage } = await openPlan();
   await removeRow();

@@ -56,6 +56,7 @@ export function NoteSheet({ assignment, onClose }: NoteSheetProps): ReactElement
             height: 140,
             padding: GUTTER,
             borderRadius: 20,
+            outlineStyle: 'solid',
             outlineWidth: 0,
             textAlignVertical: 'top',
             color: colors.label,

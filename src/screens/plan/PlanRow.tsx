@@ -24,9 +24,14 @@ const FLAG_STYLES: Record<PlanFlag['kind'], { icon: IconName; color: ColorToken 
   overlap: { icon: 'alert-circle-outline', color: 'band-high' },
 };
 
-type PlanRowProps = { entry: PlanEntry; isEditing: boolean };
+type PlanRowProps = {
+  entry: PlanEntry;
+  isEditing: boolean;
+  /** Calls `remove` unless another row's button was pressed just before. */
+  runRemoval: (remove: () => void) => Promise<void>;
+};
 
-export function PlanRow({ entry, isEditing }: PlanRowProps): ReactElement {
+export function PlanRow({ entry, isEditing, runRemoval }: PlanRowProps): ReactElement {
   const { assignment, item } = entry;
   const { handleRemove } = usePlanItem(assignment);
   const handleOpenAssignment = useOpenAssignment();
@@ -39,7 +44,7 @@ export function PlanRow({ entry, isEditing }: PlanRowProps): ReactElement {
       {isEditing && (
         <Touchable
           accessibilityLabel={`Remove ${assignment.name}`}
-          onPress={handleRemove}
+          onPress={() => void runRemoval(handleRemove)}
           className="items-end pr-1 pt-4"
         >
           <Icon name="minus-circle" size={24} color="danger" />

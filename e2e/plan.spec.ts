@@ -50,6 +50,16 @@ test('a swipe removes an item, and undo restores it with its note', async ({ pag
   await expect(getRows(page, 'Note: A & B')).toContainText(NOTE);
 });
 
+test('a short drag keeps the item, whose row then opens', async ({ page }) => {
+  await planParade(page);
+  await openTab(page, 'Plan');
+  await dragRow(page, 'Note: A & B', 30);
+  await page.mouse.up();
+  await openDetail(page, 'Note: A & B');
+
+  await expect(page.getByRole('button', { name: 'Planned, remove from plan' })).toBeVisible();
+});
+
 test('the next row closes the gap of a removed one', async ({ page }) => {
   await planParade(page);
   await starRow(page, 'Book Fair');

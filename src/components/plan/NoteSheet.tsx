@@ -21,7 +21,8 @@ type NoteSheetProps = { assignment: Assignment; onClose: () => void };
 export function NoteSheet({ assignment, onClose }: NoteSheetProps): ReactElement {
   const colors = useThemeColors();
   const { planItem, saveNote } = usePlanItem(assignment);
-  const [note, setNote] = useState(planItem?.note ?? '');
+  const [initialNote] = useState(planItem?.note ?? '');
+  const [note, setNote] = useState(initialNote);
 
   const isSaved = note === (planItem?.note ?? '');
 
@@ -47,9 +48,10 @@ export function NoteSheet({ assignment, onClose }: NoteSheetProps): ReactElement
           placeholder="Where to stand, which lens, who to find"
           placeholderTextColor={colors.secondary}
           // Merged notes can exceed the limit, and Android would truncate them.
-          maxLength={Math.max(NOTE_MAX_LENGTH, note.length)}
+          maxLength={Math.max(NOTE_MAX_LENGTH, initialNote.length)}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          value={note}
+          // The sheet's portal renders one commit late, so a controlled value would drop keystrokes.
+          defaultValue={initialNote}
           onChangeText={handleChangeText}
           style={{
             ...TEXT_STYLES.body,

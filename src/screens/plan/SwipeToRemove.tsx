@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -29,6 +29,8 @@ function renderRemoveLabel(): ReactElement {
 
 export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // A drag must not end in a press of the row.
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function handleOpen(): void {
     // The row stays mounted when the removal fails, and must then slide back.
@@ -42,9 +44,13 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
       rightThreshold={REMOVE_THRESHOLD}
       animationOptions={SLIDE_SPRING}
       renderRightActions={renderRemoveLabel}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleOpen}
     >
-      <View className="flex-row bg-page">{children}</View>
+      <View className="flex-row bg-page" pointerEvents={isSwiping ? 'none' : 'auto'}>
+        {children}
+      </View>
     </ReanimatedSwipeable>
   );
 }

@@ -55,6 +55,7 @@ test('a short drag keeps the item, whose row then opens', async ({ page }) => {
   await openTab(page, 'Plan');
   await dragRow(page, 'Note: A & B', 30);
   await page.mouse.up();
+  await expect.poll(async () => (await getRows(page, 'Note: A & B').boundingBox())?.x).toBe(0);
   await openDetail(page, 'Note: A & B');
 
   await expect(page.getByRole('button', { name: 'Planned, remove from plan' })).toBeVisible();

@@ -8,7 +8,7 @@ export function EmptyPlan(): ReactElement {
   const navigation = useNavigation();
 
   return (
-    <View className="pb-6 pt-24">
+    <View className="pb-6 pt-16">
       <EmptyState
         icon="star-outline"
         title="Star an assignment to plan your day."

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { is24HourAtom } from '@/atoms/clockAtoms';
@@ -35,12 +35,14 @@ export function PlanRow({ entry, isEditing, runRemoval }: PlanRowProps): ReactEl
   const { assignment, item } = entry;
   const { handleRemove } = usePlanItem(assignment);
   const handleOpenAssignment = useOpenAssignment();
+  // A drag must not end in a press of the row.
+  const [isSwiping, setIsSwiping] = useState(false);
 
   const flags = listPlanFlags(entry, useAtomValue(is24HourAtom));
   const note = item.note.trim();
 
   return (
-    <SwipeToRemove onRemove={handleRemove}>
+    <SwipeToRemove onRemove={handleRemove} onSwipingChange={setIsSwiping}>
       {isEditing && (
         <Touchable
           accessibilityLabel={`Remove ${assignment.name}`}
@@ -57,7 +59,7 @@ export function PlanRow({ entry, isEditing, runRemoval }: PlanRowProps): ReactEl
           spokenDetails={[...flags.map((flag) => flag.text), note && `Note: ${note}`]}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleRemove}
-          onPress={handleOpenAssignment}
+          onPress={() => !isSwiping && handleOpenAssignment(assignment)}
         >
           {flags.map(({ kind, text }) => (
             <IconText key={kind} variant="chip" numberOfLines={2} {...FLAG_STYLES[kind]}>

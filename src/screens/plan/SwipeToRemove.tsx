@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -11,7 +11,11 @@ import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/layout';
 const REMOVE_THRESHOLD = 110;
 const SLIDE_SPRING = { mass: 0.5, stiffness: 900, energyThreshold: 1e-4 };
 
-type SwipeToRemoveProps = { onRemove: () => void; children: ReactNode };
+type SwipeToRemoveProps = {
+  onRemove: () => void;
+  onSwipingChange: (isSwiping: boolean) => void;
+  children: ReactNode;
+};
 
 function renderRemoveLabel(): ReactElement {
   return (
@@ -27,10 +31,12 @@ function renderRemoveLabel(): ReactElement {
   );
 }
 
-export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactElement {
+export function SwipeToRemove({
+  onRemove,
+  onSwipingChange,
+  children,
+}: SwipeToRemoveProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // A drag must not end in a press of the row.
-  const [isSwiping, setIsSwiping] = useState(false);
 
   function handleOpen(): void {
     // The row stays mounted when the removal fails, and must then slide back.
@@ -44,13 +50,11 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
       rightThreshold={REMOVE_THRESHOLD}
       animationOptions={SLIDE_SPRING}
       renderRightActions={renderRemoveLabel}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableOpen={handleOpen}
     >
-      <View className="flex-row bg-page" pointerEvents={isSwiping ? 'none' : 'auto'}>
-        {children}
-      </View>
+      <View className="flex-row bg-page">{children}</View>
     </ReanimatedSwipeable>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Keyboard, type LayoutChangeEvent, View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 
 import { convertUnitsToPoints, getCardSize } from './cardSize';
 
@@ -14,10 +14,9 @@ export function CardPreview({ children }: { children: ReactNode }): ReactElement
 
   return (
     <View
-      className="min-h-10 flex-1 items-center justify-center overflow-hidden"
+      className="min-h-36 flex-1 items-center justify-center overflow-hidden"
       testID="card-preview"
       onLayout={handleLayout}
-      onTouchEnd={Keyboard.dismiss}
     >
       <View
         className="absolute overflow-hidden"

@@ -1,6 +1,6 @@
 import { atom, useAtom } from 'jotai';
 import { type ComponentProps, type ReactElement } from 'react';
-import { Linking, View } from 'react-native';
+import { Linking, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/buttons/Button';
@@ -41,9 +41,16 @@ export function ShareComposer({ assignment }: { assignment: Assignment }): React
   const buttonClassName = isLargeText ? '' : 'grow';
 
   return (
-    <View
-      className="flex-1 gap-3 px-4 pt-3"
-      style={{ paddingBottom: Math.max(insets.bottom, GUTTER) }}
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: 12,
+        padding: GUTTER,
+        paddingTop: 12,
+        paddingBottom: Math.max(insets.bottom, GUTTER),
+      }}
     >
       <CardPreview>
         <ShareCard ref={cardRef} assignment={assignment} caption={caption} />
@@ -74,6 +81,6 @@ export function ShareComposer({ assignment }: { assignment: Assignment }): React
           />
         </View>
       </View>
-    </View>
+    </ScrollView>
   );
 }

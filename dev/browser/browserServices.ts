@@ -19,6 +19,7 @@ import { applyScenario, createScenarioClock, getDevApiUrl } from '../scenario';
 import { createBrowserConnectivity } from './browserConnectivity';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { emulateFontScale } from './emulateFontScale';
+import { polyfillTextInput } from './polyfillTextInput';
 import { createSvgMaps } from './svgMaps';
 
 /** Stand-ins for everything native, in the scenario of the page's query string. */
@@ -26,6 +27,7 @@ export function createDevServices(): Services {
   // As on a phone, this takes inactive screens out of the layout and the focus order.
   enableScreens();
 
+  polyfillTextInput();
   const scenario = new URLSearchParams(location.search);
   const apiUrl = scenario.get('api') ?? getDevApiUrl(location.hostname);
   const portalUrl = scenario.get('portal') ?? process.env.EXPO_PUBLIC_OPEN_DATA_URL;

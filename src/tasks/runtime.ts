@@ -7,6 +7,7 @@ import { geocodeAssignments } from './geocodeAssignments';
 import { refreshEntitlement } from './refreshEntitlement';
 import { refreshPermits } from './refreshPermits';
 import { syncAlerts } from './syncAlerts';
+import { syncPlanItems } from './syncPlanItems';
 import type { TaskContext } from './taskContext';
 
 export type RefreshStatus = { isRefreshing: boolean; hasFailed: boolean };
@@ -33,6 +34,7 @@ function createRuntime(services: Services): Runtime {
     refreshStatus.write({ ...refreshStatus.read(), isRefreshing: true });
     try {
       await refreshPermits(context);
+      syncPlanItems(context);
       refreshStatus.write({ isRefreshing: false, hasFailed: false });
     } catch {
       refreshStatus.write({ isRefreshing: false, hasFailed: true });

@@ -8,7 +8,7 @@ import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import type { HomePoint } from '@/lib/settings/settings';
-import { MAX_FONT_SCALE } from '@/lib/theme/layout';
+import { COMPACT_MAX_FONT_SCALE, MAX_FONT_SCALE } from '@/lib/theme/layout';
 import { TEXT_STYLES } from '@/lib/theme/typography';
 
 import { AddressResults } from './AddressResults';
@@ -61,7 +61,11 @@ export function AddressOption({ onSelect }: AddressOptionProps): ReactElement {
             onPress={handleSearch}
             className="justify-center pr-4"
           >
-            <AppText variant="subtitle" color={isBlank ? 'secondary' : 'accent'}>
+            <AppText
+              variant="subtitle"
+              color={isBlank ? 'secondary' : 'accent'}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               Search
             </AppText>
           </Touchable>

@@ -6,7 +6,6 @@ import { Keyboard } from 'react-native';
 
 import { settingsAtom, updateSettingsAtom } from '@/atoms/settingsAtoms';
 import { toastAtom } from '@/atoms/toastAtoms';
-import { LinkButton } from '@/components/buttons/LinkButton';
 import { FormGroup } from '@/components/forms/FormGroup';
 import { FormRow } from '@/components/forms/FormRow';
 import { Sheet } from '@/components/sheets/Sheet';
@@ -54,9 +53,14 @@ export function HomePointSheet({ onClose }: { onClose: () => void }): ReactEleme
       </AppText>
       {homePoint && (
         <FormGroup>
-          <FormRow label={homePoint.label} icon="home">
-            <LinkButton label="Remove" onPress={handleRemove} />
-          </FormRow>
+          <FormRow label={homePoint.label} icon="home" />
+          <FormRow
+            label="Remove home point"
+            labelColor="danger"
+            icon="close-circle-outline"
+            iconColor="danger"
+            onPress={handleRemove}
+          />
         </FormGroup>
       )}
       <CurrentLocationOption onSelect={handleSelect} />

@@ -53,7 +53,7 @@ export function MapNotice({ content }: { content: DayMapContent }): ReactElement
       return {
         icon: 'filter-off-outline',
         title: 'No permitted events match these filters.',
-        action: { label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) },
+        action: { label: 'Clear', onPress: () => setFilters(NO_FILTERS) },
       };
     }
     return {

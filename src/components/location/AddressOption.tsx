@@ -26,10 +26,7 @@ export function AddressOption({ onSelect }: AddressOptionProps): ReactElement {
 
   return (
     <>
-      <FormGroup
-        title="Or an address"
-        footer="Searching sends the address to Sidelight’s server, which doesn’t keep it. Your position never leaves this phone."
-      >
+      <FormGroup title="Or an address">
         <View className="flex-row items-center gap-3 pl-4">
           <Icon name="magnify" size={20} color="secondary" />
           <BottomSheetTextInput
@@ -76,6 +73,10 @@ export function AddressOption({ onSelect }: AddressOptionProps): ReactElement {
         onRetry={handleSearch}
         onSelect={(candidate) => onSelect({ ...candidate, source: 'address' })}
       />
+      <AppText variant="metadata" color="secondary" className="-mt-2">
+        Searching sends the address to Sidelight’s server, which doesn’t keep it. Your position
+        never leaves this phone.
+      </AppText>
     </>
   );
 }

@@ -14,8 +14,8 @@ async function launchWithNearAndFarEvents(page: Page) {
   const portal = await servePortal(page, rows);
   await launchApp(page, { portal, pro: true, home: true });
   await selectDay(page, 'Monday');
-  await expect(getRows(page, /score 88,.* 3\.\d k/)).toBeVisible();
-  await expect(getRows(page, /score 90,.* 12 k/)).toBeVisible();
+  await expect(getRows(page, /Score 88,.* 3\.\d k/)).toBeVisible();
+  await expect(getRows(page, /Score 90,.* 12 k/)).toBeVisible();
 }
 
 function expectAlertCount(page: Page, kind: string) {

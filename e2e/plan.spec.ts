@@ -42,21 +42,21 @@ test('a note stops at 500 characters', async ({ page }) => {
 test('a swipe removes an item, and undo restores it with its note', async ({ page }) => {
   await planParade(page);
   await openTab(page, 'Plan');
-  await dragRow(page, 'Note: A & B', 200);
+  await dragRow(page, 'A & B', 200);
   await page.mouse.up();
   await expect(page.getByText('Star an assignment to plan your day.')).toBeVisible();
 
   await page.getByRole('button', { name: 'Undo' }).click();
-  await expect(getRows(page, 'Note: A & B')).toContainText(NOTE);
+  await expect(getRows(page, 'A & B')).toContainText(NOTE);
 });
 
 test('a short drag keeps the item, whose row then opens', async ({ page }) => {
   await planParade(page);
   await openTab(page, 'Plan');
-  await dragRow(page, 'Note: A & B', 30);
+  await dragRow(page, 'A & B', 30);
   await page.mouse.up();
-  await expect.poll(async () => (await getRows(page, 'Note: A & B').boundingBox())?.x).toBe(0);
-  await openDetail(page, 'Note: A & B');
+  await expect.poll(async () => (await getRows(page, 'A & B').boundingBox())?.x).toBe(0);
+  await openDetail(page, 'A & B');
 
   await expect(page.getByRole('button', { name: 'Planned, remove from plan' })).toBeVisible();
 });

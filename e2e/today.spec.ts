@@ -20,7 +20,7 @@ test('acceptance 1: a fresh install lists the day by score, with its light and n
   await expect(page.getByRole('button', { name: /notifications/i })).toBeVisible();
   await page.getByRole('button', { name: 'Not now' }).click();
 
-  const scores = (await listRowLabels(page)).map((label) => Number(/score (\d+)/.exec(label)![1]));
+  const scores = (await listRowLabels(page)).map((label) => Number(/^Score (\d+)/.exec(label)![1]));
   expect(scores.length).toBeGreaterThan(4);
   expect(scores).toEqual(scores.toSorted((a, b) => b - a));
   await expect(page.getByRole('img', { name: /Sunrise 5:24 AM.*Sunset 8:28 PM/ })).toBeVisible();
@@ -55,7 +55,7 @@ test('acceptance 4: Brooklyn and protest with no matches show the empty state', 
 
   await expect(page.getByText('No permitted events match these filters.')).toBeVisible();
   await page.getByRole('button', { name: 'Clear filters' }).click();
-  await expect(getRows(page, /score 96/)).toBeVisible();
+  await expect(getRows(page, /Score 96/)).toBeVisible();
 });
 
 test('the routine group opens at the end of the list', async ({ page }) => {
@@ -97,7 +97,7 @@ test('a failing portal keeps the cached list and shows the banner', async ({ pag
   await launchApp(page, { now: '2027-06-13T14:00', portal: await servePortal(page, 503) });
 
   await expect(page.getByText('Last updated 07:02')).toBeVisible();
-  await expect(getRows(page, /score 96/)).toBeVisible();
+  await expect(getRows(page, /Score 96/)).toBeVisible();
 });
 
 test('a first load that failed succeeds on "Try again"', async ({ page }) => {
@@ -129,7 +129,7 @@ for (const timezoneId of ['Asia/Tokyo', 'America/Los_Angeles']) {
         await launchApp(page, { now: `2027-06-13T${time}` });
 
         await expect(page.getByText('June 13 · Today')).toBeVisible();
-        await expect(getRows(page, /score 96.*11:00 AM – 5:00 PM/)).toBeVisible();
+        await expect(getRows(page, /Score 96.*11:00 AM – 5:00 PM/)).toBeVisible();
         await expect(page.getByRole('img', { name: 'Sunrise 5:24 AM' })).toBeVisible();
       });
     }

@@ -38,7 +38,7 @@ export async function selectDay(page: Page, weekday: string): Promise<void> {
 }
 
 /** The rendered assignment rows of the screen on top, or those whose label matches `name`. */
-export function getRows(page: Page, name: string | RegExp = /, score \d+,/): Locator {
+export function getRows(page: Page, name: string | RegExp = /^Score \d+,/): Locator {
   return page.getByRole('button', { name }).and(page.getByTestId('assignment-row'));
 }
 

@@ -53,14 +53,16 @@ test('a pin of several assignments lists them', async () => {
   await openMap();
   await userEvent.press(screen.getByLabelText(/at one spot/));
 
-  expect(screen.getAllByRole('button', { name: /^(Lantern|Kite) Parade/ })).toHaveLength(2);
+  expect(screen.getAllByRole('button', { name: /^Score \d+, (Lantern|Kite) Parade/ })).toHaveLength(
+    2,
+  );
 });
 
 test('unmapped assignments are counted and listed', async () => {
   await openMap();
   await userEvent.press(screen.getByRole('button', { name: '1 not mapped' }));
 
-  expect(screen.getByRole('button', { name: /^Mystery Parade/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Score \d+, Mystery Parade/ })).toBeOnTheScreen();
 });
 
 test('another day moves the camera to its pins', async () => {

@@ -23,7 +23,7 @@ test('skipping both permissions prompts for neither and opens Today', async () =
   const { requestLocation, requestNotifications } = await startOnboarding();
   await pressButtons('Not now', 'Not now');
 
-  expect(await screen.findByRole('button', { name: /score 96, Top tier/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Score 96,/ })).toBeOnTheScreen();
   expect(requestLocation).not.toHaveBeenCalled();
   expect(requestNotifications).not.toHaveBeenCalled();
 });
@@ -48,7 +48,7 @@ test('a prompt that fails does not block the next step', async () => {
 test('allowing notifications schedules the morning briefs', async () => {
   const { runtime, requestNotifications } = await startOnboarding();
   await pressButtons('Not now', 'Turn on notifications');
-  await screen.findByRole('button', { name: /score 96, Top tier/ });
+  await screen.findByRole('button', { name: /^Score 96,/ });
 
   expect(requestNotifications).toHaveBeenCalledTimes(1);
   expect(await runtime.services.scheduler.pending()).not.toEqual([]);

@@ -7,7 +7,7 @@ import { createCachedRuntime, renderApp } from '../setup/renderApp';
 async function openShare() {
   const sharing = createFakeSharing(new URLSearchParams());
   await renderApp(await createCachedRuntime({ sharing }));
-  await userEvent.press(await screen.findByRole('button', { name: /score 96, Top tier/ }));
+  await userEvent.press(await screen.findByRole('button', { name: /^Score 96,/ }));
   await userEvent.press(await screen.findByRole('button', { name: 'Share card' }));
   await screen.findByRole('button', { name: 'Instagram' });
   await fireEvent(screen.getByTestId('card-preview'), 'layout', {

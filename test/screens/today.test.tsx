@@ -9,7 +9,7 @@ test('a launch shows the cached list without a request', async () => {
   const fetchRows = jest.spyOn(runtime.services.permitFetcher, 'fetchRows');
   await renderApp(runtime);
 
-  expect(await screen.findByRole('button', { name: /score 96, Top tier/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Score 96,/ })).toBeOnTheScreen();
   expect(fetchRows).not.toHaveBeenCalled();
 });
 
@@ -22,12 +22,12 @@ test('a failed pull to refresh keeps the list and shows the banner', async () =>
   await act(() => list.props.refreshControl.props.onRefresh());
 
   expect(screen.getByText('Last updated 07:02')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /score 96, Top tier/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Score 96,/ })).toBeOnTheScreen();
 });
 
 test('the week strip switches the day', async () => {
   await renderApp(await createCachedRuntime());
-  await userEvent.press(await screen.findByRole('tab', { name: /Monday, June 14/ }));
+  await userEvent.press(await screen.findByRole('tab', { name: /^Mon 14/ }));
 
   expect(screen.getByText('June 14 · Tomorrow')).toBeOnTheScreen();
 });
@@ -42,5 +42,5 @@ test('a corrupt cached day is downloaded again', async () => {
 
   await renderApp(getRuntime({ ...services }));
 
-  expect(await screen.findByRole('button', { name: /score 96, Top tier/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Score 96,/ })).toBeOnTheScreen();
 });

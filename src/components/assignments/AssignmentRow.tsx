@@ -17,7 +17,8 @@ import { countGoldenMinutes } from '@/lib/light/lightTimes';
 import type { Assignment } from '@/lib/permits/assignment';
 import { BOROUGH_LABELS } from '@/lib/permits/borough';
 import { CATEGORY_LABELS } from '@/lib/permits/category';
-import { formatEventTimes, getEventPhase } from '@/lib/permits/eventTiming';
+import { getEventPhase } from '@/lib/permits/eventTiming';
+import { formatRowTime, listRowTimes } from '@/lib/permits/rowTimes';
 import { BAND_LABELS, getImpactBand } from '@/lib/scoring/impactBand';
 
 import { RowTimes } from './RowTimes';
@@ -49,26 +50,32 @@ export const AssignmentRow = memo(function AssignmentRow({
   const phase = getEventPhase(assignment, useAtomValue(nowMsAtom));
   const is24Hour = useAtomValue(is24HourAtom);
 
-  const { name, score, category, borough, locationLabel, date } = assignment;
+  const { name, score, category, borough, locationLabel } = assignment;
   const hasEnded = phase === 'ended';
   const goldenMinutes = countGoldenMinutes(assignment, light);
   const goldenLine = goldenMinutes > 0 && `${goldenMinutes} min of golden hour`;
-  const timesLine = formatEventTimes(assignment, date, is24Hour);
+  const times = listRowTimes(assignment);
   const facts = [CATEGORY_LABELS[category], BOROUGH_LABELS[borough]];
+  // The visible text in its visible order, as voice control needs, then what only colour shows.
   const spokenParts = [
+    `Score ${score}`,
     name,
-    `score ${score}`,
-    BAND_LABELS[getImpactBand(score)],
     ...facts,
-    isLocationShown && locationLabel,
-    timesLine,
-    phase === 'running' && 'now',
-    hasEnded && 'ended',
     distanceKm !== null && formatDistance(distanceKm),
+    isLocationShown && locationLabel,
+    phase === 'running' && 'Now',
     goldenLine,
-    isPlanned && 'in your plan',
     ...spokenDetails,
+    times.map((time) => formatRowTime(time, is24Hour)).join(' – '),
+    BAND_LABELS[getImpactBand(score)],
+    hasEnded && 'ended',
+    isPlanned && 'in your plan',
   ];
+  const goldenText = goldenLine && (
+    <IconText icon="weather-sunset" variant="chip" color={hasEnded ? 'secondary' : 'golden'}>
+      {goldenLine}
+    </IconText>
+  );
 
   return (
     <Touchable
@@ -78,11 +85,11 @@ export const AssignmentRow = memo(function AssignmentRow({
       className="flex-row gap-2 pl-3"
       {...accessibilityProps}
     >
-      <View className="pt-2.5">
-        <ScoreMark score={score} isDimmed={hasEnded} />
-      </View>
-      <View className="flex-1 flex-row gap-2 border-b-hairline border-separator py-3 pr-4">
-        <View className="flex-1 gap-0.5">
+      <ScoreMark score={score} isDimmed={hasEnded} className="pt-2.5" />
+      <View
+        className={`flex-1 border-b-hairline border-separator py-3 pr-4 ${isLargeText ? 'flex-col' : 'flex-row gap-2'}`}
+      >
+        <View className={`gap-0.5 ${isLargeText ? 'flex-none' : 'flex-1'}`}>
           <AppText
             variant="rowName"
             color={hasEnded ? 'secondary' : 'label'}
@@ -90,11 +97,6 @@ export const AssignmentRow = memo(function AssignmentRow({
           >
             {name} {isPlanned && isStarShown && <Icon name="star" size={15} color="accent" />}
           </AppText>
-          {isLargeText && (
-            <AppText variant="time" color={hasEnded ? 'secondary' : 'accent'}>
-              {timesLine}
-            </AppText>
-          )}
           <IconText icon={CATEGORY_ICONS[category]}>
             {[...facts, formatDistance(distanceKm).replace(' ', '\u00A0')].join(' · ')}
           </IconText>
@@ -103,25 +105,23 @@ export const AssignmentRow = memo(function AssignmentRow({
               {locationLabel}
             </IconText>
           )}
-          <View className="flex-row flex-wrap gap-x-2">
-            {phase === 'running' && (
+          {phase === 'running' ? (
+            <View className="flex-row flex-wrap gap-x-2">
               <IconText icon="record-circle-outline" variant="chip" color="success">
                 Now
               </IconText>
-            )}
-            {goldenLine && (
-              <IconText
-                icon="weather-sunset"
-                variant="chip"
-                color={hasEnded ? 'secondary' : 'golden'}
-              >
-                {goldenLine}
-              </IconText>
-            )}
-          </View>
+              {goldenText}
+            </View>
+          ) : (
+            goldenText
+          )}
           {children}
         </View>
-        {!isLargeText && <RowTimes assignment={assignment} isDimmed={hasEnded} />}
+        <RowTimes
+          times={times}
+          isDimmed={hasEnded}
+          className={isLargeText ? 'flex-row flex-wrap items-center gap-x-3' : 'items-end gap-0.5'}
+        />
       </View>
     </Touchable>
   );

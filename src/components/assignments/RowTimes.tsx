@@ -3,45 +3,31 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/text/AppText';
 import { TimeText } from '@/components/text/TimeText';
-import type { Assignment } from '@/lib/permits/assignment';
-import { isWithinDay } from '@/lib/permits/eventTiming';
-import type { ColorToken } from '@/lib/theme/colors';
-import type { TextVariant } from '@/lib/theme/typography';
-import { formatShortDate } from '@/lib/time/formatDate';
-import { getIsoDate, getMinuteOfDay } from '@/lib/time/newYorkTime';
+import type { RowTime } from '@/lib/permits/rowTimes';
 
-type RowTimesProps = { assignment: Assignment; isDimmed: boolean };
+type RowTimesProps = { times: RowTime[]; isDimmed: boolean; className: string };
 
-/** The start over the end. One that falls on another date shows that date instead of a time. */
-export function RowTimes({ assignment, isDimmed }: RowTimesProps): ReactElement {
-  const { date, startMs, endMs } = assignment;
-
-  function renderInstant(
-    epochMs: number,
-    datePrefix: string,
-    variant: TextVariant,
-    color: ColorToken,
-  ): ReactElement {
-    return isWithinDay(epochMs, date) ? (
-      <TimeText minuteOfDay={getMinuteOfDay(epochMs)} variant={variant} color={color} />
-    ) : (
-      <AppText variant="chip" color={color}>
-        {datePrefix} {formatShortDate(getIsoDate(epochMs))}
-      </AppText>
-    );
-  }
-
+/** The start in the accent colour, then the end in grey. */
+export function RowTimes({ times, isDimmed, className }: RowTimesProps): ReactElement {
   return (
-    <View className="items-end gap-0.5">
-      <View className="flex-row items-center gap-1">
-        {endMs === null && (
-          <AppText variant="chip" color="secondary">
-            from
+    <View className={className}>
+      {times.map(({ words, minuteOfDay }, index) => {
+        const isStart = index === 0;
+        const color = isStart && !isDimmed ? 'accent' : 'secondary';
+        return minuteOfDay === undefined ? (
+          <AppText key={index} variant="chip" color={color}>
+            {words}
           </AppText>
-        )}
-        {renderInstant(startMs, 'since', 'time', isDimmed ? 'secondary' : 'accent')}
-      </View>
-      {endMs !== null && renderInstant(endMs, 'to', 'chip', 'secondary')}
+        ) : (
+          <TimeText
+            key={index}
+            prefix={words}
+            minuteOfDay={minuteOfDay}
+            variant={isStart ? 'time' : 'chip'}
+            color={color}
+          />
+        );
+      })}
     </View>
   );
 }

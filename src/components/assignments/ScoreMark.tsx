@@ -5,14 +5,14 @@ import { AppText } from '@/components/text/AppText';
 import { getImpactBand } from '@/lib/scoring/impactBand';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/layout';
 
-type ScoreMarkProps = { score: number; isDimmed: boolean };
+type ScoreMarkProps = { score: number; isDimmed: boolean; className?: string };
 
 /** The score over a bar of its length, so that its band does not rest on colour alone. */
-export function ScoreMark({ score, isDimmed }: ScoreMarkProps): ReactElement {
+export function ScoreMark({ score, isDimmed, className = '' }: ScoreMarkProps): ReactElement {
   const color = `band-${isDimmed ? 'low' : getImpactBand(score)}` as const;
 
   return (
-    <View className="min-w-[46px] items-center">
+    <View className={`min-w-[46px] items-center ${className}`}>
       <AppText variant="score" color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {score}
       </AppText>

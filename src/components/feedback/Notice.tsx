@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { Icon, type IconName } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 type NoticeProps = {
   icon: IconName;
@@ -14,18 +15,22 @@ type NoticeProps = {
 
 /** A banner about a condition that lasts, such as being offline. */
 export function Notice({ icon, title, message, action }: NoticeProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const actionButton = action && <LinkButton {...action} />;
+
   return (
     <View role="alert" className="min-h-11 flex-row items-center gap-3 rounded-2xl bg-surface px-4">
       <Icon name={icon} size={20} color="secondary" />
-      <View className="flex-1 py-2">
+      <View className="flex-1 items-start py-2">
         <AppText variant="subtitle">{title}</AppText>
         {message && (
           <AppText variant="metadata" color="secondary">
             {message}
           </AppText>
         )}
+        {isLargeText && actionButton}
       </View>
-      {action && <LinkButton {...action} />}
+      {!isLargeText && actionButton}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { useAtom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
@@ -6,7 +5,6 @@ import { weekDatesAtom } from '@/atoms/clockAtoms';
 import { selectedDateAtom } from '@/atoms/dayAtoms';
 import { permitManifestAtom } from '@/atoms/permitAtoms';
 import { TranslucentSurface } from '@/components/surfaces/TranslucentSurface';
-import type { IsoDate } from '@/lib/time/isoDate';
 
 import { WeekStripDay } from './WeekStripDay';
 
@@ -15,11 +13,6 @@ export function WeekStrip(): ReactElement {
   const dates = useAtomValue(weekDatesAtom);
   const manifest = useAtomValue(permitManifestAtom);
   const [selectedDate, setSelectedDate] = useAtom(selectedDateAtom);
-
-  function handleSelect(date: IsoDate): void {
-    void selectionAsync();
-    setSelectedDate(date);
-  }
 
   return (
     <TranslucentSurface
@@ -33,7 +26,7 @@ export function WeekStrip(): ReactElement {
           date={date}
           topScore={manifest?.days[date]?.topScore ?? null}
           isSelected={date === selectedDate}
-          onPress={() => handleSelect(date)}
+          onSelect={setSelectedDate}
         />
       ))}
     </TranslucentSurface>

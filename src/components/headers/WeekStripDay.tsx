@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { selectionAsync } from 'expo-haptics';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
@@ -15,24 +16,30 @@ type WeekStripDayProps = {
   date: IsoDate;
   topScore: number | null;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (date: IsoDate) => void;
 };
 
-export function WeekStripDay({
+export const WeekStripDay = memo(function WeekStripDay({
   date,
   topScore,
   isSelected,
-  onPress,
+  onSelect,
 }: WeekStripDayProps): ReactElement {
   const band = topScore === null ? null : getImpactBand(topScore);
-  const spokenDate = formatDate(date, 'cccc, LLLL d');
+  // Starts with the visible text, as voice control needs.
+  const spokenDate = formatDate(date, 'ccc d, cccc');
+
+  function handlePress(): void {
+    void selectionAsync();
+    onSelect(date);
+  }
 
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
       accessibilityLabel={band ? `${spokenDate}, top score ${topScore}` : spokenDate}
-      onPress={onPress}
+      onPress={handlePress}
       className={`flex-1 items-center rounded-[13px] pb-1.5 pt-1 ${isSelected ? 'bg-accent' : 'bg-transparent'}`}
     >
       <AppText
@@ -56,4 +63,4 @@ export function WeekStripDay({
       />
     </Touchable>
   );
-}
+});

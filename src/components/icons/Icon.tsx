@@ -1,15 +1,30 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { Text } from 'react-native';
 
-import { useThemeColors } from '@/hooks/useThemeColors';
 import type { ColorToken } from '@/lib/theme/colors';
 
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
-type IconProps = { name: IconName; size?: number; color?: ColorToken };
+type IconProps = { name: IconName; size?: number; color?: ColorToken; className?: string };
+
+const fontFamily = MaterialCommunityIcons.getFontFamily();
 
 /** Decorative: the control or text around an icon carries its meaning for screen readers. */
-export function Icon({ name, size = 22, color = 'label' }: IconProps): ReactElement {
-  const colors = useThemeColors();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'label',
+  className = '',
+}: IconProps): ReactElement {
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      className={`text-${color} ${className}`}
+      style={{ fontFamily, fontSize: size }}
+    >
+      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+    </Text>
+  );
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
 
@@ -10,7 +10,11 @@ const GLOWS = [
 ] as const;
 
 /** Fills its parent with a sky that glows at sunrise on the left and at sunset on the right. */
-export function SkyGradient({ isNight = false }: { isNight?: boolean }): ReactElement {
+export const SkyGradient = memo(function SkyGradient({
+  isNight = false,
+}: {
+  isNight?: boolean;
+}): ReactElement {
   const id = useId();
 
   return (
@@ -43,4 +47,4 @@ export function SkyGradient({ isNight = false }: { isNight?: boolean }): ReactEl
       </Svg>
     </View>
   );
-}
+});

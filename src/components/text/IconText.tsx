@@ -25,9 +25,7 @@ export function IconText({
 }: IconTextProps): ReactElement {
   return (
     <View className="shrink flex-row gap-1">
-      <View className="pt-0.5">
-        <Icon name={icon} size={14} color={color} />
-      </View>
+      <Icon name={icon} size={14} color={color} className="pt-0.5" />
       <AppText variant={variant} color={color} numberOfLines={numberOfLines} className="shrink">
         {children}
       </AppText>

@@ -12,6 +12,7 @@ import { AppText } from './AppText';
 
 type TimeTextProps = {
   minuteOfDay: number;
+  prefix?: string;
   variant?: TextVariant;
   color?: ColorToken;
   maxFontScale?: number;
@@ -20,6 +21,7 @@ type TimeTextProps = {
 /** A clock time with a small raised AM or PM. */
 export function TimeText({
   minuteOfDay,
+  prefix,
   variant = 'time',
   color = 'accent',
   maxFontScale = MAX_FONT_SCALE,
@@ -28,6 +30,11 @@ export function TimeText({
 
   return (
     <View className="flex-row gap-px">
+      {prefix && (
+        <AppText variant="chip" color="secondary" className="self-center pr-1">
+          {prefix}
+        </AppText>
+      )}
       <AppText variant={variant} color={color} maxFontSizeMultiplier={maxFontScale}>
         {digits}
       </AppText>

@@ -1,4 +1,6 @@
-export type ImpactBand = 'top' | 'high' | 'medium' | 'low';
+export const IMPACT_BANDS = ['low', 'medium', 'high', 'top'] as const;
+
+export type ImpactBand = (typeof IMPACT_BANDS)[number];
 
 export const MAX_SCORE = 100;
 

@@ -1,10 +1,18 @@
 import { DateTime } from 'luxon';
 
+import { memoize } from '@/utils/memoize';
+
 import { countDaysBetween, type IsoDate } from './isoDate';
+
+// The app shows few dates, in every render of the week strip and the lists.
+const getFormatter = memoize((date: IsoDate) => {
+  const dateTime = DateTime.fromISO(date, { zone: 'utc', locale: 'en-US' });
+  return memoize((format: string) => dateTime.toFormat(format));
+});
 
 /** Formats a date with luxon's tokens, in English like the rest of the app's text. */
 export function formatDate(date: IsoDate, format: string): string {
-  return DateTime.fromISO(date, { zone: 'utc', locale: 'en-US' }).toFormat(format);
+  return getFormatter(date)(format);
 }
 
 /** "Sun, June 28". */

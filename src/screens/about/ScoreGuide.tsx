@@ -13,7 +13,7 @@ import {
   BAND_LABELS,
   BAND_MIN_SCORES,
   CLEAR_SCHEDULE_MIN_SCORE,
-  type ImpactBand,
+  IMPACT_BANDS,
   MAX_SCORE,
 } from '@/lib/scoring/impactBand';
 import { RARITY_WINDOW_DAYS } from '@/lib/scoring/nameHistory';
@@ -26,7 +26,6 @@ import {
 } from '@/lib/scoring/score';
 
 const CATEGORIES_BY_POINTS = [...CATEGORIES].sort((a, b) => BASE_POINTS[b] - BASE_POINTS[a]);
-const BANDS: ImpactBand[] = ['low', 'medium', 'high', 'top'];
 
 export function ScoreGuide(): ReactElement {
   const isLargeText = useIsLargeText();
@@ -66,7 +65,7 @@ export function ScoreGuide(): ReactElement {
           />
         </FormGroup>
         <View className="flex-row flex-wrap gap-y-3 pt-1">
-          {BANDS.map((band) => (
+          {IMPACT_BANDS.map((band) => (
             <View key={band} accessible className={`px-0.5 ${isLargeText ? 'w-1/2' : 'w-1/4'}`}>
               <View className={`mb-1.5 h-1.5 rounded-full bg-band-${band}`} />
               <AppText variant="heading" color={`band-${band}`}>

@@ -56,7 +56,7 @@ export function PlanRow({ entry, isEditing, runRemoval }: PlanRowProps): ReactEl
         <AssignmentRow
           assignment={assignment}
           isStarShown={false}
-          spokenDetails={[...flags.map((flag) => flag.text), note && `Note: ${note}`]}
+          spokenDetails={[...flags.map((flag) => flag.text), note]}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleRemove}
           onPress={() => !isSwiping && handleOpenAssignment(assignment)}

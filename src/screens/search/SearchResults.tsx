@@ -9,7 +9,7 @@ import { AppText } from '@/components/text/AppText';
 import { useOpenAssignment } from '@/hooks/useOpenAssignment';
 import type { Assignment } from '@/lib/permits/assignment';
 import { searchAssignments, type SearchEntry } from '@/lib/search/searchAssignments';
-import { GUTTER } from '@/lib/theme/layout';
+import { GUTTER, LIST_DRAW_DISTANCE } from '@/lib/theme/layout';
 import { formatCount } from '@/utils/formatCount';
 
 type SearchResultsProps = { entries: SearchEntry[]; query: string };
@@ -57,6 +57,7 @@ export const SearchResults = memo(function SearchResults({
         />
       }
       contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}
+      drawDistance={LIST_DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -5,17 +5,18 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AssignmentRow } from '@/components/assignments/AssignmentRow';
+import { GroupToggle } from '@/components/buttons/GroupToggle';
 import { HEADER_FADE_HEIGHT } from '@/components/surfaces/HeaderFade';
 import { useOpenAssignment } from '@/hooks/useOpenAssignment';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
-import { GUTTER } from '@/lib/theme/layout';
+import { GUTTER, LIST_DRAW_DISTANCE } from '@/lib/theme/layout';
 import type { IsoDate } from '@/lib/time/isoDate';
+import { formatCount } from '@/utils/formatCount';
 
 import { CollapsingWeekStrip } from './CollapsingWeekStrip';
 import { DayOverview } from './DayOverview';
 import { EmptyDay } from './EmptyDay';
-import { RoutineToggle } from './RoutineToggle';
 import { useCollapseOnScroll } from './useCollapseOnScroll';
 import { useDayChangeEffect } from './useDayChangeEffect';
 import { type DayItem, useDayItems } from './useDayItems';
@@ -49,8 +50,9 @@ export function DayList({ date }: { date: IsoDate }): ReactElement {
         return <AssignmentRow assignment={item.assignment} onPress={handleOpenAssignment} />;
       case 'routineToggle':
         return (
-          <RoutineToggle
-            count={item.count}
+          <GroupToggle
+            label={formatCount(item.count, 'routine permit')}
+            description="League games, private parties, closures"
             isExpanded={item.isExpanded}
             onPress={handleRoutineToggle}
           />
@@ -75,6 +77,7 @@ export function DayList({ date }: { date: IsoDate }): ReactElement {
             paddingTop: stripHeight + HEADER_FADE_HEIGHT,
             paddingBottom: tabBarInset + GUTTER,
           }}
+          drawDistance={LIST_DRAW_DISTANCE}
           maintainVisibleContentPosition={{ disabled: true }}
           refreshing={isPulling}
           progressViewOffset={stripHeight}

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 
 import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
-import { useThemeColors } from '@/hooks/useThemeColors';
 import {
   BAND_LABELS,
   CLEAR_SCHEDULE_MIN_SCORE,
@@ -12,21 +10,10 @@ import {
   MAX_SCORE,
 } from '@/lib/scoring/impactBand';
 
-const HEIGHT = 22;
-const TICK_STEP = 2;
-const TICK_SCORES = Array.from(
-  { length: MAX_SCORE / TICK_STEP + 1 },
-  (_, index) => index * TICK_STEP,
-);
-
-/** Leaves room at both ends for the width of the marker. */
-function projectScore(score: number): string {
-  return `${0.6 + (score / MAX_SCORE) * 98.8}%`;
-}
+import { RulerScale } from './RulerScale';
 
 /** A scale from 0 to 100 in the bands' colours that marks the day's top score. */
 export function PriorityRuler({ topScore }: { topScore: number }): ReactElement {
-  const colors = useThemeColors();
   const band = getImpactBand(topScore);
   const hasBadge = topScore >= CLEAR_SCHEDULE_MIN_SCORE;
 
@@ -59,29 +46,7 @@ export function PriorityRuler({ topScore }: { topScore: number }): ReactElement 
           </AppText>
         )}
       </View>
-      <Svg width="100%" height={HEIGHT} strokeLinecap="round">
-        {TICK_SCORES.map((score) => (
-          <Line
-            key={score}
-            x1={projectScore(score)}
-            x2={projectScore(score)}
-            y1={score % 10 === 0 ? 6 : 11}
-            y2={HEIGHT - 4}
-            stroke={colors[`band-${getImpactBand(score)}`]}
-            strokeOpacity={score <= topScore ? 0.85 : 0.25}
-            strokeWidth={2}
-          />
-        ))}
-        <Line
-          testID="ruler-marker"
-          x1={projectScore(topScore)}
-          x2={projectScore(topScore)}
-          y1={2}
-          y2={HEIGHT - 2}
-          stroke={colors[`band-${band}`]}
-          strokeWidth={4}
-        />
-      </Svg>
+      <RulerScale topScore={topScore} />
     </View>
   );
 }

@@ -2,7 +2,9 @@ import { atom } from 'jotai';
 
 import { createObservedAtom, runtimeAtom } from './runtimeAtoms';
 
-export const permitManifestAtom = createObservedAtom(({ storage }) => storage.permits.manifest);
+export const permitManifestAtom = createObservedAtom(({ storage }) => storage.permits.manifest, {
+  isBackground: true,
+});
 
 /** The permit storage, as a new object after each refresh so that its readers run again. */
 export const permitReaderAtom = atom((get) => {

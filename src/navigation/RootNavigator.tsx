@@ -18,6 +18,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
+/** The default back-swipe zone of iOS would cover the start of the time slider. */
+const DETAIL_OPTIONS = { gestureResponseDistance: 20 };
+
 export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const hasCompletedOnboarding = useAtomValue(hasCompletedOnboardingAtom);
@@ -34,7 +37,7 @@ export function RootNavigator(): ReactElement {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Search" component={SearchScreen} />
-          <Stack.Screen name="Detail" component={DetailScreen} />
+          <Stack.Screen name="Detail" component={DetailScreen} options={DETAIL_OPTIONS} />
           <Stack.Screen name="KitItem" component={KitItemScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Legal" component={LegalScreen} />

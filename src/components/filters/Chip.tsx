@@ -18,10 +18,12 @@ export function Chip({ name, icon, selectedLabels, onPress }: ChipProps): ReactE
   const colors = useThemeColors();
   const [firstLabel, ...otherLabels] = selectedLabels;
   const color = firstLabel ? 'accent' : 'label';
+  const spokenOthers =
+    otherLabels.length > 0 ? ` +${otherLabels.length} more: ${otherLabels.join(', ')}` : '';
 
   return (
     <Touchable
-      accessibilityLabel={`${name} filter, ${selectedLabels.join(', ') || 'all'}`}
+      accessibilityLabel={`${name} filter, ${firstLabel ?? 'all'}${spokenOthers}`}
       onPress={onPress}
       className="justify-center"
     >

@@ -1,18 +1,30 @@
 import { useAtom, useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, startTransition, useCallback, useOptimistic } from 'react';
 
 import { weekDatesAtom } from '@/atoms/clockAtoms';
 import { selectedDateAtom } from '@/atoms/dayAtoms';
 import { permitManifestAtom } from '@/atoms/permitAtoms';
 import { TranslucentSurface } from '@/components/surfaces/TranslucentSurface';
+import type { IsoDate } from '@/lib/time/isoDate';
 
 import { WeekStripDay } from './WeekStripDay';
 
 /** The date switcher: today and the next six days, each marked with its top score's band. */
-export function WeekStrip(): ReactElement {
+export const WeekStrip = memo(function WeekStrip(): ReactElement {
   const dates = useAtomValue(weekDatesAtom);
   const manifest = useAtomValue(permitManifestAtom);
   const [selectedDate, setSelectedDate] = useAtom(selectedDateAtom);
+  const [highlightedDate, setHighlightedDate] = useOptimistic(selectedDate);
+
+  // The highlight moves in the next frame, while the day's content renders in the background.
+  const handleSelect = useCallback(
+    (date: IsoDate) =>
+      startTransition(() => {
+        setHighlightedDate(date);
+        setSelectedDate(date);
+      }),
+    [setHighlightedDate, setSelectedDate],
+  );
 
   return (
     <TranslucentSurface
@@ -25,10 +37,10 @@ export function WeekStrip(): ReactElement {
           key={date}
           date={date}
           topScore={manifest?.days[date]?.topScore ?? null}
-          isSelected={date === selectedDate}
-          onSelect={setSelectedDate}
+          isSelected={date === highlightedDate}
+          onSelect={handleSelect}
         />
       ))}
     </TranslucentSurface>
   );
-}
+});

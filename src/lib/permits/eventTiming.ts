@@ -23,15 +23,19 @@ export function isWithinDay(epochMs: number, date: IsoDate): boolean {
   return epochMs >= getEpochMs(date, 0) && epochMs < getEpochMs(addDays(date, 1), 0) + NIGHT_END_MS;
 }
 
-/** "12:00 PM – 8:30 PM", "from 12:00 PM", or "Jun 27, 9:00 AM – 6:00 PM" for a multi-day event. */
+/** "12:00 PM – 8:30 PM", "from 12:00 PM", or "Jun 27, 9:00 AM – Jun 28, 6:00 PM". */
 export function formatEventTimes(
   { startMs, endMs }: EventTimes,
   date: IsoDate,
   is24Hour: boolean,
 ): string {
+  // Beside a dated start, a bare end time would read as that same date.
+  const isStartDated = !isWithinDay(startMs, date);
+
   function formatInstant(epochMs: number): string {
     const time = formatTime(epochMs, is24Hour);
-    return isWithinDay(epochMs, date) ? time : `${formatShortDate(getIsoDate(epochMs))}, ${time}`;
+    const isDated = isStartDated || !isWithinDay(epochMs, date);
+    return isDated ? `${formatShortDate(getIsoDate(epochMs))}, ${time}` : time;
   }
 
   return endMs === null

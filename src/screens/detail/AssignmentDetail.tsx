@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { KitSuggestions } from '@/components/kit/KitSuggestions';
@@ -6,8 +6,8 @@ import type { Assignment } from '@/lib/permits/assignment';
 
 import { DetailActions } from './DetailActions';
 import { DetailHeading } from './DetailHeading';
+import { DetailPage } from './DetailPage';
 import { HeroImage } from './HeroImage';
-import { HeroPage } from './HeroPage';
 import { LightSection } from './LightSection';
 import { LocationSection } from './LocationSection';
 import { PermitSection } from './PermitSection';
@@ -16,11 +16,15 @@ import { StreetLightSection } from './StreetLightSection';
 import { UnlistedNotice } from './UnlistedNotice';
 import { useRenderStages } from './useRenderStages';
 
-export function AssignmentDetail({ assignment }: { assignment: Assignment }): ReactElement {
+export const AssignmentDetail = memo(function AssignmentDetail({
+  assignment,
+}: {
+  assignment: Assignment;
+}): ReactElement {
   const { isPastFirstFrame, isComplete } = useRenderStages();
 
   return (
-    <HeroPage
+    <DetailPage
       title={assignment.name}
       hero={isPastFirstFrame && <HeroImage assignment={assignment} />}
     >
@@ -39,6 +43,6 @@ export function AssignmentDetail({ assignment }: { assignment: Assignment }): Re
           <KitSuggestions assignment={assignment} />
         </>
       )}
-    </HeroPage>
+    </DetailPage>
   );
-}
+});

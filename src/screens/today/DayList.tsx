@@ -11,6 +11,7 @@ import { useOpenAssignment } from '@/hooks/useOpenAssignment';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { GUTTER, LIST_DRAW_DISTANCE } from '@/lib/theme/layout';
+import { formatDate } from '@/lib/time/formatDate';
 import type { IsoDate } from '@/lib/time/isoDate';
 import { formatCount } from '@/utils/formatCount';
 
@@ -68,6 +69,8 @@ export function DayList({ date }: { date: IsoDate }): ReactElement {
         <FlashList
           ref={listRef}
           testID="day-list"
+          role="region"
+          aria-label={`${formatDate(date, 'cccc')}’s assignments`}
           data={items}
           renderItem={renderItem}
           keyExtractor={(item) => item.key}

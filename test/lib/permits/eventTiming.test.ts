@@ -9,6 +9,7 @@ test.each([
   ['13T12:00', '13T20:30', '12:00 – 20:30'],
   ['13T12:00', null, 'from 12:00'],
   ['13T22:00', '14T02:00', '22:00 – 02:00'],
+  ['10T18:00', '13T23:00', 'Jun 10, 18:00 – Jun 13, 23:00'],
   ['12T09:00', '15T18:00', 'Jun 12, 09:00 – Jun 15, 18:00'],
 ])('%s to %s reads "%s" on the 13th', (start, end, expected) => {
   expect(formatEventTimes(buildTimes(start, end), '2027-06-13', true)).toBe(expected);

@@ -25,10 +25,10 @@ const SCRIM_COLORS = ['#00000094', '#00000085', '#00000047', '#00000014', '#0000
 const SCRIM_OVERHANG = 72;
 const TOP_EDGE = { position: 'absolute', top: 0, left: 0, right: 0 } as const;
 
-type HeroPageProps = { title: string; hero: ReactNode; children: ReactNode };
+type DetailPageProps = { title: string; hero: ReactNode; children: ReactNode };
 
 /** A page under a full-bleed image. A title bar replaces the image once it has scrolled away. */
-export function HeroPage({ title, hero, children }: HeroPageProps): ReactElement {
+export function DetailPage({ title, hero, children }: DetailPageProps): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { top, bottom } = useSafeAreaInsets();

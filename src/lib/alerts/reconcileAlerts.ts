@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '@/lib/time/duration';
 import type { Alert, ScheduledAlert } from './alert';
 
 /** Notifee's limit on Android. iOS drops pending notifications beyond 64. */
-export const MAX_PENDING_ALERTS = 50;
+const MAX_PENDING_ALERTS = 50;
 
 /** An inexact alarm can fire this late. One that is still pending afterwards was lost. */
 const MAX_DELAY_MS = 2 * HOUR_MS;

@@ -18,7 +18,7 @@ export async function openPermitDetail(
 ): Promise<void> {
   const portal = await servePortal(page, [buildPortalRow(fields)]);
   await launchApp(page, { portal, now: `${fields.date ?? '2027-06-13'}T04:00`, ...scenario });
-  await openDetail(page, ', score ');
+  await openDetail(page, 'Score ');
 }
 
 /** Scrolls Detail until the section headed `name` stands under the title bar. */

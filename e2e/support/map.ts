@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { openTab } from './app';
 
 /** The pins and clusters in view, or those whose label matches `name`. */
-export function getPins(page: Page, name: string | RegExp = /score \d+/): Locator {
+export function getPins(page: Page, name: string | RegExp = /score \d+/i): Locator {
   return page.getByRole('button', { name }).and(page.getByTestId('map-pin'));
 }
 

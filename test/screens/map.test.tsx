@@ -38,7 +38,7 @@ test('the map has a pin for each point of the day, and none for routine permits'
 
   expect(screen.getAllByTestId('map-pin').map(({ props }) => props.accessibilityLabel)).toEqual([
     'Harbor Day Parade, score 93, Top tier',
-    '2 assignments at one spot, led by Lantern Parade, score 93, Top tier',
+    'Score 93, +1 more at one spot, led by Lantern Parade, Top tier',
   ]);
 });
 

@@ -22,7 +22,7 @@ export function GroupToggle({
 }: GroupToggleProps): ReactElement {
   return (
     <Touchable
-      accessibilityLabel={label}
+      accessibilityLabel={`${label}. ${description}`}
       aria-expanded={isExpanded}
       onPress={onPress}
       className="mx-4 mb-1 mt-4 flex-row items-center gap-3 rounded-2xl bg-surface px-4 py-3"

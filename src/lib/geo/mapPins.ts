@@ -90,11 +90,15 @@ export function summarizePins(pins: MapPin[]): MarkerSummary {
   const isScoreShown = pins.length === 1 || band === 'top';
   const topPin = pins.find((pin) => pin.assignments[0] === assignments[0]);
   const topLabel = `${name}, score ${score}, ${BAND_LABELS[band]}`;
-  const groupLabel = `${count} assignments ${pins.length === 1 ? 'at one spot' : 'in this area'}`;
+  const extent = pins.length === 1 ? 'at one spot' : 'in this area';
+  // Starts with the marker's visible text, as voice control needs.
+  const groupLabel = isScoreShown
+    ? `Score ${score}, +${count - 1} more ${extent}, led by ${name}, ${BAND_LABELS[band]}`
+    : `${count} assignments ${extent}, led by ${topLabel}`;
   return {
     topScore: score,
     count,
     scorePoint: isScoreShown && topPin ? { lat: topPin.lat, lon: topPin.lon } : null,
-    spokenLabel: count === 1 ? topLabel : `${groupLabel}, led by ${topLabel}`,
+    spokenLabel: count === 1 ? topLabel : groupLabel,
   };
 }

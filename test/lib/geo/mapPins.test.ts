@@ -71,6 +71,6 @@ test('a cluster counts assignments, not pins, and names the highest-scoring one'
     topScore: 90,
     count: 3,
     scorePoint: { lat: 40.75, lon: -73.99 },
-    spokenLabel: '3 assignments in this area, led by Harbor Day Parade, score 90, Top tier',
+    spokenLabel: 'Score 90, +2 more in this area, led by Harbor Day Parade, Top tier',
   });
 });

@@ -1,3 +1,5 @@
+import './overflow.css';
+
 import { createMMKV } from 'react-native-mmkv';
 import { enableScreens } from 'react-native-screens';
 

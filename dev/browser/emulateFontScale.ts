@@ -1,5 +1,8 @@
 import { Dimensions, type TextProps } from 'react-native';
 
+/** A phone does not scale the text of an SVG. */
+const SCALED_TEXT_SELECTOR = '[style*="font-size"]:not(svg *)';
+
 type Fiber = { memoizedProps: TextProps | null; return: Fiber | null };
 
 /** react-native-web drops the scaling props, so they are read from the element's React owner. */
@@ -30,6 +33,6 @@ export function emulateFontScale(fontScale: number): void {
   }
 
   new MutationObserver(() =>
-    document.querySelectorAll<HTMLElement>('[style*="font-size"]').forEach(scaleText),
+    document.querySelectorAll<HTMLElement>(SCALED_TEXT_SELECTOR).forEach(scaleText),
   ).observe(document.body, { childList: true, subtree: true, attributeFilter: ['style'] });
 }

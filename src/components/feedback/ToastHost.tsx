@@ -7,6 +7,7 @@ import { toastAtom } from '@/atoms/toastAtoms';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { TranslucentSurface } from '@/components/surfaces/TranslucentSurface';
 import { AppText } from '@/components/text/AppText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { GUTTER } from '@/lib/theme/layout';
 
@@ -14,6 +15,7 @@ const TOAST_DURATION_MS = 7000;
 
 export function ToastHost(): ReactElement | null {
   const tabBarInset = useTabBarInset();
+  const isLargeText = useIsLargeText();
   const [toast, setToast] = useAtom(toastAtom);
 
   useEffect(() => {
@@ -33,10 +35,20 @@ export function ToastHost(): ReactElement | null {
     <Animated.View
       entering={FadeInDown}
       exiting={FadeOut}
-      style={{ position: 'absolute', left: GUTTER, right: GUTTER, bottom: tabBarInset + 8 }}
+      style={{
+        position: 'absolute',
+        left: GUTTER,
+        right: GUTTER,
+        bottom: tabBarInset + 8,
+        borderRadius: 24,
+        boxShadow: '0 4px 20px rgba(0, 0, 0, 0.22)',
+      }}
     >
-      <TranslucentSurface role="status" className="flex-row items-center gap-4 rounded-3xl px-5">
-        <View className="flex-1 py-3.5">
+      <TranslucentSurface
+        role="status"
+        className={`rounded-3xl px-5 ${isLargeText ? 'items-start py-3' : 'flex-row items-center gap-4'}`}
+      >
+        <View className={isLargeText ? '' : 'flex-1 py-3.5'}>
           <AppText variant="subtitle">{toast.message}</AppText>
         </View>
         {toast.action && <LinkButton label={toast.action.label} onPress={handleActionPress} />}

@@ -17,7 +17,11 @@ export function TitleHeader({ title, subtitle, action }: TitleHeaderProps): Reac
         <AppText role="heading" variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {title}
         </AppText>
-        <AppText variant="subtitle" color="secondary">
+        <AppText
+          variant="subtitle"
+          color="secondary"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {subtitle}
         </AppText>
       </View>

@@ -6,6 +6,7 @@ import { Touchable } from '@/components/buttons/Touchable';
 import { FormGroup } from '@/components/forms/FormGroup';
 import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import type { HomePoint } from '@/lib/settings/settings';
 import { COMPACT_MAX_FONT_SCALE, MAX_FONT_SCALE } from '@/lib/theme/layout';
@@ -20,6 +21,7 @@ type AddressOptionProps = { onSelect: (homePoint: HomePoint) => void };
 
 export function AddressOption({ onSelect }: AddressOptionProps): ReactElement {
   const colors = useThemeColors();
+  const isLargeText = useIsLargeText();
   const { text, state, handleChangeText, handleSearch } = useAddressSearch();
 
   const isBlank = text.trim() === '';
@@ -31,7 +33,7 @@ export function AddressOption({ onSelect }: AddressOptionProps): ReactElement {
           <Icon name="magnify" size={20} color="secondary" />
           <BottomSheetTextInput
             accessibilityLabel="Address"
-            placeholder="Street address or corner"
+            placeholder={isLargeText ? 'Address' : 'Address or corner'}
             placeholderTextColor={colors.secondary}
             autoCapitalize="words"
             autoComplete="street-address"

@@ -7,6 +7,7 @@ import { TitleHeader } from '@/components/headers/TitleHeader';
 import { KitPhoto } from '@/components/kit/KitPhoto';
 import { Page } from '@/components/surfaces/Page';
 import { AppText } from '@/components/text/AppText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { KIT_ITEM_IDS, KIT_ITEMS } from '@/lib/kit/kitItems';
 import { GUTTER } from '@/lib/theme/layout';
@@ -14,6 +15,7 @@ import { GUTTER } from '@/lib/theme/layout';
 export function KitScreen(): ReactElement {
   const navigation = useNavigation();
   const tabBarInset = useTabBarInset();
+  const isLargeText = useIsLargeText();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   useScrollToTop(scrollRef);
@@ -27,7 +29,7 @@ export function KitScreen(): ReactElement {
               key={id}
               accessibilityLabel={`${KIT_ITEMS[id].name}, ${KIT_ITEMS[id].category}`}
               onPress={() => navigation.navigate('KitItem', { id })}
-              className="w-1/2 px-1.5"
+              className={`px-1.5 ${isLargeText ? 'w-full' : 'w-1/2'}`}
             >
               <KitPhoto id={id} className="mb-2 w-full rounded-2xl" />
               <AppText variant="rowName">{KIT_ITEMS[id].name}</AppText>

@@ -10,7 +10,7 @@ import { AppText } from '@/components/text/AppText';
 import { IconText } from '@/components/text/IconText';
 import { KIT_ITEMS } from '@/lib/kit/kitItems';
 import type { RootStackParamList } from '@/lib/routes';
-import { GUTTER } from '@/lib/theme/layout';
+import { COMPACT_MAX_FONT_SCALE, GUTTER } from '@/lib/theme/layout';
 
 export function KitItemScreen({
   route,
@@ -24,7 +24,7 @@ export function KitItemScreen({
         <View className="gap-4 px-4 pt-3">
           <KitPhoto id={route.params.id} className="w-full rounded-3xl" />
           <View>
-            <AppText role="heading" variant="title">
+            <AppText role="heading" variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {name}
             </AppText>
             <AppText variant="subtitle" color="secondary">

@@ -16,7 +16,7 @@ export const TERMS_OF_USE: LegalDocument = {
     {
       heading: 'Check before you go',
       paragraphs: [
-        'Events move, change and get cancelled, and the city’s data can be late or wrong. Scores, map positions and light times are estimates. Your phone may deliver a notification late or not at all.',
+        'Events move, change and get canceled, and the city’s data can be late or wrong. Scores, map positions and light times are estimates. Your phone may deliver a notification late or not at all.',
         'Sidelight is provided as is, without warranty, as far as the law allows.',
       ],
     },

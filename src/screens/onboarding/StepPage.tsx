@@ -7,7 +7,7 @@ import { HeroPage } from '@/components/surfaces/HeroPage';
 import { AppText } from '@/components/text/AppText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSingleAction } from '@/hooks/useSingleAction';
-import { TRANSITION_MS } from '@/lib/theme/layout';
+import { COMPACT_MAX_FONT_SCALE, TRANSITION_MS } from '@/lib/theme/layout';
 
 import { ONBOARDING_STEPS, type OnboardingStep } from './onboardingSteps';
 import { StepIndicator } from './StepIndicator';
@@ -73,7 +73,7 @@ export function StepPage({ step, onFinish }: StepPageProps): ReactElement {
           <AppText
             role="heading"
             variant={isShortScreen ? 'headline' : 'title'}
-
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             className="text-center"
           >
             {title}

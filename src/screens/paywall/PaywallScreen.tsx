@@ -8,6 +8,7 @@ import { CategoryIllustration } from '@/components/illustrations/CategoryIllustr
 import { NotificationPreview } from '@/components/previews/NotificationPreview';
 import { HeroPage } from '@/components/surfaces/HeroPage';
 import { AppText } from '@/components/text/AppText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/layout';
 
@@ -15,9 +16,12 @@ import { BenefitTiles } from './BenefitTiles';
 import { PaywallFooter } from './PaywallFooter';
 import { useCloseWhenPro } from './useCloseWhenPro';
 
+const MIN_PICTURE_HEIGHT = 184;
+
 export function PaywallScreen(): ReactElement {
   const navigation = useNavigation();
   const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
   const { top } = useSafeAreaInsets();
 
   useCloseWhenPro();
@@ -25,9 +29,17 @@ export function PaywallScreen(): ReactElement {
   return (
     <View className="flex-1">
       <HeroPage
-        background={<CategoryIllustration category="concert" />}
+        background={
+          // A shorter hero crops the picture, so that the stage stays below the title.
+          <View className="flex-1" style={{ minHeight: top + MIN_PICTURE_HEIGHT }}>
+            <CategoryIllustration category="concert" />
+          </View>
+        }
         hero={
-          <View className="min-h-[168px] gap-3 px-4 pb-4 pt-2.5">
+          <View
+            className="gap-3 px-4 pb-4 pt-2.5"
+            style={isLargeText && { minHeight: MIN_PICTURE_HEIGHT }}
+          >
             <View className="min-h-11 justify-center px-12">
               <AppText
                 role="heading"
@@ -39,7 +51,7 @@ export function PaywallScreen(): ReactElement {
                 Sidelight Pro
               </AppText>
             </View>
-            {!isShortScreen && (
+            {!isShortScreen && !isLargeText && (
               <NotificationPreview
                 title="Top tier: Music Festival"
                 body="Score 88 · 2.4 km from home"
@@ -53,6 +65,7 @@ export function PaywallScreen(): ReactElement {
           <AppText
             role="heading"
             variant={isShortScreen ? 'headline' : 'score'}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             className="text-center"
           >
             Never miss a top-tier shoot

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 export function EmptyPlan(): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View className="pb-6 pt-16">
+    <View className={isLargeText ? '' : 'pb-6 pt-16'}>
       <EmptyState
         icon="star-outline"
         title="Star an assignment to plan your day."

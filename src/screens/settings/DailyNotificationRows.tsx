@@ -61,7 +61,9 @@ export function DailyNotificationRows({
         onChange={handleChange}
       />
       <ExpandableRows isOpen={isOn && isLargeText}>
-        <FormRow label="Time">{timeButton}</FormRow>
+        <FormRow label="Time" icon="clock-outline">
+          {timeButton}
+        </FormRow>
       </ExpandableRows>
       <TimePicker
         accessibilityLabel={`Set ${label} time`}

@@ -34,7 +34,7 @@ export function SubscriptionSection(): ReactElement {
   });
 
   function describeStatus(): string | undefined {
-    if (isPro) return `Renews on that date unless you cancel it in your ${STORE_NAME} account.`;
+    if (isPro) return `Your plan renews unless you cancel it in your ${STORE_NAME} account.`;
     return unverifiedReceipt && !restore.isRunning ? formatBillingMessage('unverified') : undefined;
   }
 

@@ -75,9 +75,11 @@ export function ShareCard({ ref, assignment, caption }: ShareCardProps): ReactEl
             <CardText isLabel size={13} color={bandColor}>
               {BAND_LABELS[band]}
             </CardText>
-            <CardText isLabel size={13}>
-              {CATEGORY_LABELS[category]}
-            </CardText>
+            {category !== 'other' && (
+              <CardText isLabel size={13}>
+                {CATEGORY_LABELS[category]}
+              </CardText>
+            )}
           </View>
         </View>
         <CardText size={getNameSize(name)} weight="black" numberOfLines={NAME_MAX_LINE_COUNT}>

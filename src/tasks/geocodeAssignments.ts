@@ -47,6 +47,8 @@ async function geocodeQueries(run: Run, queries: GeocodeQuery[]): Promise<void> 
 }
 
 async function pruneGeocodes({ storage, nowMs, slicer, usedLocationIds }: Run): Promise<void> {
+  for (const { assignment } of storage.plan.read()) usedLocationIds.add(getLocationId(assignment));
+
   const bucketIndexes = Array.from({ length: GEOCODE_BUCKET_COUNT }, (_, index) => index);
   await slicer.mapItems(bucketIndexes, (bucketIndex) =>
     storage.geocodes.pruneBucket(bucketIndex, usedLocationIds, nowMs - RETENTION_MS),
@@ -54,11 +56,12 @@ async function pruneGeocodes({ storage, nowMs, slicer, usedLocationIds }: Run): 
 }
 
 /**
- * Geocodes the listed assignments from today onwards, then the plan, then the routine permits.
+ * Geocodes the listed assignments from today onwards, then the routine permits. The plan is no
+ * input, as a request for a location outside the cached week would disclose it to the server.
  * It rejects when the geocoder does; saved batches stay and the other locations remain pending.
  */
 export async function geocodeAssignments(context: GeocodeContext): Promise<void> {
-  const { permits, plan, geocodes } = context.storage;
+  const { permits, geocodes } = context.storage;
   const nowMs = context.services.clock.getNowMs();
   const dates = listWeekDates(getIsoDate(nowMs));
   const manifest = permits.manifest.read();
@@ -69,7 +72,6 @@ export async function geocodeAssignments(context: GeocodeContext): Promise<void>
     manifest !== null && manifest.fetchedAtMs !== geocodes.completedFetchMs.read();
   const listReaders = [
     ...dates.map((date) => () => permits.readListed(date)),
-    () => plan.read().map((item) => item.assignment),
     ...(isNewRefresh ? dates : []).map((date) => () => permits.readRoutine(date)),
   ];
 

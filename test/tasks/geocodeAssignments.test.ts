@@ -153,6 +153,18 @@ test('a plan item stays geocoded long after its permit has left the cache', asyn
   expect(harness.readGeocode('Unplanned').status).toBe('pending');
 });
 
+test('the plan changes neither the requested locations nor their order', async () => {
+  const harness = createHarness();
+  for (const text of ['Uncached', 'Field B']) {
+    const assignment = buildLocation(text);
+    harness.getStorage().plan.save({ id: text, assignment, note: '', createdAtMs: 0 });
+  }
+  harness.cacheWeek({ listed: ['Street'], routine: ['Field A', 'Field B'] });
+  await harness.runTask();
+
+  expect(harness.listRequestedTexts()).toEqual(['Street', 'Field A', 'Field B']);
+});
+
 test('storage stops growing over 400 days of new locations', async () => {
   const harness = createHarness();
   const storedLengths: number[] = [];

@@ -6,8 +6,8 @@ export const FAKE_POSITION: Coordinates = { lat: 40.7069, lon: -74.0113 };
 
 /**
  * Scenario: `location=granted` or `location=denied`; otherwise a request is granted.
- * `gps=timeout` fails each fix, and `gps=pending` never answers. Opening the system settings
- * grants the permission.
+ * `gps=timeout` fails each fix, `gps=pending` never answers and `gps=approximate` is imprecise.
+ * Opening the system settings grants the permission.
  */
 export function createFakeLocation(scenario: URLSearchParams): DeviceLocation {
   let permission = (scenario.get('location') ?? 'undetermined') as PermissionStatus;
@@ -16,7 +16,8 @@ export function createFakeLocation(scenario: URLSearchParams): DeviceLocation {
     requestPermission: async () => (permission = permission === 'denied' ? 'denied' : 'granted'),
     async getPosition() {
       if (scenario.get('gps') === 'timeout') throw new Error('The scenario has no position fix');
-      return scenario.get('gps') === 'pending' ? new Promise(() => {}) : FAKE_POSITION;
+      if (scenario.get('gps') === 'pending') return new Promise(() => {});
+      return { ...FAKE_POSITION, isApproximate: scenario.get('gps') === 'approximate' };
     },
     async openSettings() {
       permission = 'granted';

@@ -12,12 +12,20 @@ import { Linking } from 'react-native';
 import type { PermissionStatus } from '@/lib/permissionStatus';
 import { MINUTE_MS } from '@/lib/time/duration';
 
-import type { DeviceLocation } from './deviceLocation';
+import type { DeviceLocation, PositionFix } from './deviceLocation';
 
 export const POSITION_TIMEOUT_MS = 10_000;
 
 /** Distances show tenths of a kilometre, so a fix this recent and accurate needs no new one. */
 const RECENT_FIX_OPTIONS = { maxAge: MINUTE_MS, requiredAccuracy: 100 };
+
+/** Half the smallest alert radius. */
+const MAX_PRECISE_ERROR_M = 500;
+
+function toPositionFix({ coords }: LocationObject): PositionFix {
+  const isApproximate = (coords.accuracy ?? 0) > MAX_PRECISE_ERROR_M;
+  return { lat: coords.latitude, lon: coords.longitude, isApproximate };
+}
 
 /** Android reports a first refusal as denied, though it allows another prompt. */
 function toPermissionStatus({
@@ -47,7 +55,7 @@ export const expoLocation: DeviceLocation = {
         POSITION_TIMEOUT_MS,
       );
       requestFix()
-        .then(({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }), reject)
+        .then((fix) => resolve(toPositionFix(fix)), reject)
         .finally(() => clearTimeout(timeoutId));
     }),
   openSettings: () => Linking.openSettings(),

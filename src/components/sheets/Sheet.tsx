@@ -14,6 +14,8 @@ import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { GUTTER } from '@/lib/theme/layout';
 
+import { SheetOverlay } from './SheetHost';
+
 type SheetProps = {
   title: string;
   /** Adds a confirm button, which calls this and then closes the sheet. */
@@ -23,8 +25,22 @@ type SheetProps = {
   children: ReactNode;
 };
 
+/** By default the backdrop and the sheet are each one element, which hides the sheet's controls. */
+const NO_ACCESSIBILITY_PROPS = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+};
+
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      {...NO_ACCESSIBILITY_PROPS}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
 }
 
 /** Opens when mounted and fits its content. A child closes it with `useBottomSheetModal`. */
@@ -48,9 +64,8 @@ export function Sheet({ title, onConfirm, onClose, children }: SheetProps): Reac
   return (
     <BottomSheetModal
       ref={sheetRef}
-      // By default the sheet is one accessibility element, which hides its controls on iOS.
-      accessible={false}
-      accessibilityRole="none"
+      {...NO_ACCESSIBILITY_PROPS}
+      containerComponent={SheetOverlay}
       topInset={insets.top + GUTTER}
       handleComponent={null}
       backgroundComponent={null}

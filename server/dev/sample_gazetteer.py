@@ -1,4 +1,4 @@
-"""Expands sample_gazetteer.toml to the portal's rows, for the real import to load."""
+"""Expands sample_gazetteer.toml to the portal's rows, and stores their records."""
 
 import tomllib
 from collections import defaultdict
@@ -7,14 +7,15 @@ from itertools import pairwise
 from pathlib import Path
 from typing import Any
 
-from sqlalchemy import Engine
+from sqlalchemy import Connection, Engine, exists, select
 
 from dev.portal_rows import create_centerline_row, create_park_feature_row, create_plaza_row
 from sidelight.boroughs import Borough
 from sidelight.gazetteer import repository
-from sidelight.gazetteer.datasets import CENTERLINE_DATASET, SITE_DATASETS, Row
-from sidelight.gazetteer.importer import import_gazetteer
-from sidelight.gazetteer.records import SiteType
+from sidelight.gazetteer.datasets import CENTERLINE_DATASET, SITE_DATASETS, Dataset, Row
+from sidelight.gazetteer.importer import fetch_records
+from sidelight.gazetteer.models import StreetSegment
+from sidelight.gazetteer.records import RecordT, SiteType
 from sidelight.geometry import Point
 
 SAMPLE_PATH = Path(__file__).with_suffix(".toml")
@@ -22,7 +23,7 @@ SAMPLE_PATH = Path(__file__).with_suffix(".toml")
 CROSS_STREET_LENGTH_DEG = 0.001
 
 
-def to_point(lat_lon: list[float]) -> Point:
+def convert_to_point(lat_lon: list[float]) -> Point:
     return lat_lon[1], lat_lon[0]
 
 
@@ -30,7 +31,7 @@ def iterate_street_rows(borough: Borough, streets: dict[str, list[list[Any]]]) -
     for name, corners in streets.items():
         for start, end in pairwise(corners):
             numbers = {"l_low_hn": start[3], "l_high_hn": end[3]} if len(start) > 3 else {}
-            points = [to_point(start[1:3]), to_point(end[1:3])]
+            points = [convert_to_point(start[1:3]), convert_to_point(end[1:3])]
             yield create_centerline_row(borough, name, points, **numbers)
         for cross_name, lat, lon, *_ in corners:
             if cross_name not in streets:
@@ -51,7 +52,10 @@ def iterate_park_rows(borough: Borough, parks: dict[str, Any]) -> Iterator[tuple
             for number, point in fields.items()
         ]
         for site_type, point, columns in features:
-            yield site_type, create_park_feature_row(borough, name, to_point(point), **columns)
+            yield (
+                site_type,
+                create_park_feature_row(borough, name, convert_to_point(point), **columns),
+            )
 
 
 def create_sample_rows() -> dict[str, list[Row]]:
@@ -63,16 +67,33 @@ def create_sample_rows() -> dict[str, list[Row]]:
         for site_type, row in iterate_park_rows(borough, sample["parks"][borough]):
             rows[SITE_DATASETS[site_type].id].append(row)
         rows[SITE_DATASETS[SiteType.PLAZA].id] += [
-            create_plaza_row(borough, name, to_point(point))
+            create_plaza_row(borough, name, convert_to_point(point))
             for name, point in sample["plazas"].get(borough, {}).items()
         ]
     return rows
 
 
+def has_real_gazetteer(connection: Connection) -> bool:
+    """A sample street's code is its name, whereas the city's codes are numbers."""
+    is_sample_segment = StreetSegment.street_code == StreetSegment.street_name
+    has_sample = connection.scalar(select(exists().where(is_sample_segment)))
+    has_other = connection.scalar(select(exists().where(~is_sample_segment)))
+    return bool(has_other or (repository.get_version(connection) and not has_sample))
+
+
 def import_sample_gazetteer(engine: Engine) -> None:
-    """Import the sample, unless the database has a gazetteer."""
-    with engine.connect() as connection:
-        if repository.get_version(connection) is not None:
-            return
+    """Store the sample, unless the database has the same sample or a real gazetteer."""
     rows = create_sample_rows()
-    import_gazetteer(engine, lambda dataset: rows[dataset.id])
+
+    def convert_rows(dataset: Dataset[RecordT]) -> list[RecordT]:
+        # Unlike a real dataset, the sample may shrink by any amount.
+        return fetch_records(dataset, lambda _: rows[dataset.id], stored_count=0)
+
+    segments = convert_rows(CENTERLINE_DATASET)
+    sites = [site for dataset in SITE_DATASETS.values() for site in convert_rows(dataset)]
+    with engine.begin() as connection:
+        if has_real_gazetteer(connection):
+            return
+        stored_segments = list(repository.iterate_segments(connection))
+        if (stored_segments, list(repository.iterate_sites(connection))) != (segments, sites):
+            repository.replace_gazetteer(connection, segments, sites)

@@ -17,13 +17,15 @@ from sidelight.middleware.no_store import NoStoreMiddleware
 from sidelight.middleware.rate_limit import RateLimitMiddleware
 from sidelight.middleware.request_log import RequestLogMiddleware
 
-# A MySQL that hangs must not hold the threads that also serve requests.
+# Limits how long an unresponsive MySQL delays /ready and the gazetteer's polling.
 READ_TIMEOUT_SECONDS = 3
 
 
 def create_app(settings: Settings, receipt_verifiers: Sequence[ReceiptVerifier]) -> FastAPI:
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+        # FastAPI builds each route's validators on first use, which would delay the first request.
+        app.openapi()
         app.state.engine = create_database_engine(settings.database_url, READ_TIMEOUT_SECONDS)
         app.state.geocoder_provider = GeocoderProvider(app.state.engine)
         async with app.state.geocoder_provider.poll_gazetteer():

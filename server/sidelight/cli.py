@@ -17,7 +17,7 @@ app = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_
 
 
 @app.callback()
-def describe_commands() -> None:
+def initialize_logging() -> None:
     """Manage the Sidelight server."""
     configure_logging()
 

@@ -1,8 +1,5 @@
 """The SQLAlchemy engine and the declarative base of all models."""
 
-from typing import Annotated
-
-from fastapi import Depends, Request
 from pydantic import MySQLDsn
 from sqlalchemy import Engine, MetaData, create_engine, make_url
 from sqlalchemy.orm import DeclarativeBase
@@ -33,11 +30,3 @@ def create_database_engine(database_url: MySQLDsn, read_timeout_seconds: int = 3
         hide_parameters=True,
         pool_pre_ping=True,
     )
-
-
-async def get_engine(request: Request) -> Engine:
-    engine: Engine = request.app.state.engine
-    return engine
-
-
-EngineDependency = Annotated[Engine, Depends(get_engine)]

@@ -30,6 +30,11 @@ class ErrorResponse(CamelCaseModel):
     message: str
 
 
+class InvalidRequestError(HTTPException):
+    def __init__(self, message: str) -> None:
+        super().__init__(HTTPStatus.UNPROCESSABLE_ENTITY, message)
+
+
 class NotFoundError(HTTPException):
     def __init__(self, message: str) -> None:
         super().__init__(HTTPStatus.NOT_FOUND, message)

@@ -3,10 +3,9 @@
 from typing import Literal
 
 from fastapi import APIRouter, Request
-from sqlalchemy import select
+from sqlalchemy import Engine, select
 from sqlalchemy.exc import SQLAlchemyError
 
-from sidelight.database import EngineDependency
 from sidelight.errors import ServiceUnavailableError, describe_errors
 from sidelight.geocoding.provider import get_geocoder
 from sidelight.schemas import CamelCaseModel
@@ -25,8 +24,9 @@ async def get_health() -> HealthResponse:
 
 
 @router.get("/ready", responses=describe_errors(429, 503))
-def get_readiness(engine: EngineDependency, request: Request) -> HealthResponse:
+def get_readiness(request: Request) -> HealthResponse:
     """Report that the database is reachable and a gazetteer is loaded."""
+    engine: Engine = request.app.state.engine
     try:
         with engine.connect() as connection:
             connection.execute(select(1))

@@ -3,8 +3,10 @@ from pathlib import Path
 
 import pytest
 
-from dev.sample_gazetteer import import_sample_gazetteer
+from dev.sample_gazetteer import create_sample_rows, import_sample_gazetteer
 from sidelight.gazetteer import repository
+from sidelight.gazetteer.datasets import CENTERLINE_DATASET
+from sidelight.gazetteer.importer import import_gazetteer
 
 FIXTURE_PATH = Path(__file__).parents[2] / "dev" / "fixtures" / "permits.json"
 
@@ -47,12 +49,39 @@ def test_sample_addresses_are_found(sample_client, text, expected_labels):
     assert [each["label"] for each in response.json()["candidates"]] == expected_labels
 
 
-def test_sample_does_not_replace_a_stored_gazetteer(engine):
-    import_sample_gazetteer(engine)
+def get_version(engine):
     with engine.connect() as connection:
-        first_version = repository.get_version(connection)
+        return repository.get_version(connection)
+
+
+def test_current_sample_is_not_stored_again(engine):
+    import_sample_gazetteer(engine)
+    version = get_version(engine)
+
+    import_sample_gazetteer(engine)
+
+    assert get_version(engine) == version
+
+
+def test_outdated_sample_is_replaced_even_by_a_smaller_one(engine):
+    rows = create_sample_rows()
+    expected_count = len(rows[CENTERLINE_DATASET.id])
+    rows[CENTERLINE_DATASET.id] *= 2
+    import_gazetteer(engine, lambda dataset: rows[dataset.id])
 
     import_sample_gazetteer(engine)
 
     with engine.connect() as connection:
-        assert repository.get_version(connection) == first_version
+        assert repository.count_segments(connection) == expected_count
+
+
+def test_real_import_is_not_replaced(engine):
+    rows = create_sample_rows()
+    for row in rows[CENTERLINE_DATASET.id]:
+        row["b5sc"] = "110410"
+    import_gazetteer(engine, lambda dataset: rows[dataset.id])
+    version = get_version(engine)
+
+    import_sample_gazetteer(engine)
+
+    assert get_version(engine) == version

@@ -4,6 +4,7 @@ from enum import StrEnum
 from typing import NamedTuple, TypeVar
 
 from sidelight.boroughs import Borough
+from sidelight.geometry import Point
 
 HYPHENATED_HOUSE_NUMBER_OFFSET = 1_000_000
 
@@ -54,7 +55,7 @@ class SiteRecord(NamedTuple):
     sport_code: str = ""
 
     @property
-    def point(self) -> tuple[float, float]:
+    def point(self) -> Point:
         return self.lon, self.lat
 
 

@@ -47,4 +47,12 @@ class Site:
     facility_name: str = ""
 
 
-Location = Route | Intersection | Address | Site
+@dataclass(frozen=True, slots=True)
+class OpenStreet:
+    """A street in the city's Open Streets program, without cross streets."""
+
+    street: Tokens
+
+
+PointLocation = Intersection | Address | Site | OpenStreet
+Location = Route | PointLocation

@@ -3,10 +3,19 @@
 import re
 from collections.abc import Iterator
 
-from sidelight.geocoding.locations import Address, Intersection, Location, Route, Site, Stretch
+from sidelight.geocoding.locations import (
+    Address,
+    Intersection,
+    Location,
+    OpenStreet,
+    Route,
+    Site,
+    Stretch,
+)
 from sidelight.geocoding.normalize import STREET_TYPES, Tokens, fold_text, tokenize_name
 
 BETWEEN_PATTERN = re.compile(r"\b(?:BETWEEN|BETW|BTWN|BTW|BET|B/W|FROM)\b")
+OPEN_STREET_SUFFIX_PATTERN = re.compile(r" OPEN STREETS?(?: \d{4})?$")
 REMARK_PATTERN = re.compile(r"\([^()]*\)")
 STRETCH_SEPARATOR_PATTERN = re.compile(r"\b(?:AND|TO)\b")
 INTERSECTION_PREFIX_PATTERN = re.compile(r"^(?:THE )?(?:CORNER|INTERSECTION) OF ")
@@ -86,6 +95,8 @@ def split_items(text: str) -> list[str]:
 
 def parse_item(item: str) -> Iterator[Location | None]:
     name, colon, facility_name = item.partition(":")
+    if match := OPEN_STREET_SUFFIX_PATTERN.search(name):
+        yield OpenStreet(tokenize_name(name[: match.start()]))
     if colon:
         yield Site(name.strip(), facility_name.strip())
         yield parse_address(facility_name.strip())

@@ -1,36 +1,22 @@
 """Keeps a worker's geocoder in step with the stored gazetteer."""
 
 import asyncio
-import gc
 import logging
-from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
 from fastapi import Request
 from sqlalchemy import Engine
 from sqlalchemy.exc import DBAPIError
 
 from sidelight.errors import ServiceUnavailableError
+from sidelight.garbage_collection import defer_full_garbage_collection
 from sidelight.gazetteer import repository
 from sidelight.geocoding.geocoder import Geocoder
 
 POLL_INTERVAL_SECONDS = 5
-UNREACHABLE_GC_THRESHOLD = 1_000_000
 
 logger = logging.getLogger(__name__)
-
-
-@contextmanager
-def defer_full_garbage_collection() -> Iterator[None]:
-    """Building an index allocates a million objects, which each full collection would scan."""
-    thresholds = gc.get_threshold()
-    # Collections of young objects continue, because requests create garbage meanwhile.
-    gc.set_threshold(thresholds[0], thresholds[1], UNREACHABLE_GC_THRESHOLD)
-    try:
-        yield
-    finally:
-        gc.set_threshold(*thresholds)
-        gc.collect()
 
 
 class GeocoderProvider:

@@ -25,9 +25,12 @@ class Precision(StrEnum):
     ADDRESS = "address"
 
 
-class GeocodeQuery(CamelCaseModel):
+class LocationQuery(CamelCaseModel):
     text: LocationText
     borough: Borough
+
+
+class GeocodeQuery(LocationQuery):
     facility_ids: list[str] = Field(
         default_factory=list, fail_fast=True, description="The permit's `cemsid` values."
     )

@@ -1,6 +1,5 @@
 """Look-up of parks, plazas and their facilities."""
 
-import re
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
@@ -9,25 +8,16 @@ from rapidfuzz import fuzz, process
 
 from sidelight.boroughs import Borough
 from sidelight.gazetteer.records import SiteRecord, SiteType
-from sidelight.geocoding.normalize import Tokens, create_key, tokenize_name
+from sidelight.geocoding.normalize import Tokens, create_key
+from sidelight.geocoding.site_names import (
+    is_variant,
+    remove_generic_words,
+    split_name,
+    tokenize_site_name,
+)
+from sidelight.geocoding.work_budget import charge_work
 
-MIN_MISSPELLING_SIMILARITY = 92
 MIN_VARIANT_SIMILARITY = 75
-MIN_VARIANT_WORD_COUNT = 2
-FILLER_WORDS = {"THE", "AND", "OF"}
-GENERIC_WORDS = {
-    "BALLFIELD",
-    "BALLFIELDS",
-    "CENTER",
-    "FIELD",
-    "FIELDS",
-    "PARK",
-    "PLAYGROUND",
-    "PLAZA",
-    "POOL",
-    "RECREATION",
-}
-NAME_SEPARATOR_PATTERN = re.compile(r"[()/]| - ")
 
 
 @dataclass(eq=False, slots=True)
@@ -47,31 +37,6 @@ class NamedSite:
     record: SiteRecord
 
 
-def tokenize_site_name(name: str) -> Tokens:
-    return tuple(token for token in tokenize_name(name) if token not in FILLER_WORDS)
-
-
-def remove_generic_words(name: Tokens) -> Tokens:
-    return tuple(token for token in name if token not in GENERIC_WORDS)
-
-
-def split_name(name: str) -> list[Tokens]:
-    """Return "A Park / B Park (PS 1)" as a whole and, after it, each of its alternative names."""
-    parts = dict.fromkeys((name, *NAME_SEPARATOR_PATTERN.split(name)))
-    return list(filter(None, map(tokenize_site_name, parts)))
-
-
-def is_variant(name: Tokens, other_name: Tokens, similarity: float) -> bool:
-    """Return whether one name misspells the other, or has all of its distinctive words."""
-    words, other_words = set(remove_generic_words(name)), set(remove_generic_words(other_name))
-    if any(word.isdigit() for word in words ^ other_words):
-        return False
-    is_nested = words <= other_words or other_words <= words
-    return similarity >= MIN_MISSPELLING_SIMILARITY or (
-        is_nested and len(words & other_words) >= MIN_VARIANT_WORD_COUNT
-    )
-
-
 class NameTable:
     """The sites of one borough by name, at most one for each park."""
 
@@ -88,6 +53,7 @@ class NameTable:
         return list(self._sites_by_key.get(create_key(name), {}).values())
 
     def find_variant_sites(self, name: Tokens) -> list[NamedSite]:
+        charge_work(len(self._keys_by_name) / 5)
         matches = process.extract(
             create_key(name),
             self._keys_by_name,
@@ -141,6 +107,7 @@ class SiteIndex:
 
     def find_sites(self, name: str, borough: Borough) -> list[NamedSite]:
         """Return the parks, or else the permit areas, that have `name`."""
+        charge_work(10 + len(name))
         parts = split_name(name)
         for table in (self._park_names[borough], self._area_names[borough]):
             for part in parts:

@@ -10,12 +10,18 @@ from sidelight.boroughs import Borough
 from sidelight.geocoding.aliases import STREET_ALIASES
 from sidelight.geocoding.network import Street
 from sidelight.geocoding.normalize import (
-    DIRECTIONS,
-    STREET_TYPES,
     Tokens,
     create_key,
     tokenize_name,
 )
+from sidelight.geocoding.street_name_forms import (
+    create_partial_keys,
+    create_stem,
+    remove_leading_direction,
+    remove_street_type,
+    remove_trailing_direction,
+)
+from sidelight.geocoding.work_budget import charge_work
 
 Streets = frozenset[Street]
 
@@ -25,36 +31,6 @@ MIN_SIMILARITY = 80
 # Elsewhere, "East 7 Street" and "West 7 Street" are parallel streets far apart.
 BOROUGHS_WITH_EAST_WEST_HALVES = (Borough.MANHATTAN, Borough.BRONX)
 DIGIT_PATTERN = re.compile(r"\d")
-
-
-def remove_leading_direction(tokens: Tokens) -> Tokens:
-    """Keep the direction where it is the name itself, as in "West Street"."""
-    has_prefix = len(tokens) > 1 and tokens[0] in DIRECTIONS and tokens[1] not in STREET_TYPES
-    return tokens[1:] if has_prefix else tokens
-
-
-def remove_trailing_direction(tokens: Tokens) -> Tokens:
-    """Keep the direction where it is the name itself, as in "Avenue N"."""
-    return tokens[:-1] if len(tokens) > 2 and tokens[-1] in DIRECTIONS else tokens
-
-
-def remove_street_type(tokens: Tokens) -> Tokens:
-    return tokens[:-1] if len(tokens) > 1 and tokens[-1] in STREET_TYPES else tokens
-
-
-def create_stem(tokens: Tokens) -> str:
-    """Return the distinctive part of a name: "TREMONT" for "East Tremont Avenue"."""
-    return create_key(
-        remove_street_type(remove_trailing_direction(remove_leading_direction(tokens)))
-    )
-
-
-def create_partial_keys(tokens: Tokens) -> set[str]:
-    """Return the keys of a name with its directions or its type omitted."""
-    forms = {tokens}
-    for shorten in (remove_leading_direction, remove_trailing_direction, remove_street_type):
-        forms |= {shorten(form) for form in forms}
-    return set(map(create_key, forms))
 
 
 def add_streets(index: dict[str, Streets], key: str, streets: Iterable[Street]) -> None:
@@ -123,6 +99,7 @@ class StreetIndex:
         stem = create_stem(name)
         if len(name) > MAX_NAME_TOKEN_COUNT or DIGIT_PATTERN.search(stem):
             return NO_STREETS
+        charge_work(len(self._stems) / 10)
         matches = process.extract(stem, self._stems, scorer=fuzz.ratio, score_cutoff=MIN_SIMILARITY)
         return NO_STREETS.union(*(self._by_stem[match] for match, _, _ in matches))
 
@@ -141,6 +118,7 @@ class StreetIndex:
 
     def iterate_candidates(self, name: Tokens) -> Iterator[Streets]:
         """Yield the streets that `name` may mean, from the most to the least certain."""
+        charge_work(10 + len(name))
         exact = self.find_exact(name)
         if exact:
             yield exact

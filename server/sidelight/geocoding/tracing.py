@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from sidelight.gazetteer.records import Roadway
 from sidelight.geocoding.network import Segment, StreetNetwork
 from sidelight.geocoding.street_index import Streets
+from sidelight.geocoding.work_budget import charge_work
 from sidelight.geometry import Point, compute_distance_m, unpack_polyline
 
 # A connector is a short segment of another street: across a median, or between offset corners.
@@ -36,6 +37,7 @@ def collect_nodes(streets: Streets) -> set[Point]:
     """Return the nodes of `streets`. The caller must not modify the set."""
     if len(streets) == 1:
         return next(iter(streets)).nodes
+    charge_work(sum(len(street.nodes) for street in streets) / 20)
     return set().union(*(street.nodes for street in streets))
 
 
@@ -49,19 +51,24 @@ class StreetTracer:
 
     def find_crossings(self, cross_streets: Streets) -> set[Point]:
         """Return the nodes shared with `cross_streets`."""
-        return self._nodes & collect_nodes(cross_streets - self._streets)
+        cross_nodes = collect_nodes(cross_streets - self._streets)
+        charge_work(10 + min(len(self._nodes), len(cross_nodes)) / 10)
+        return self._nodes & cross_nodes
 
     def find_near_crossings(self, cross_streets: Streets) -> set[Point]:
         """Return the nodes that one connector separates from `cross_streets`."""
+        cross_nodes = collect_nodes(cross_streets - self._streets)
+        charge_work(len(cross_nodes))
         return self._nodes.intersection(
             segment.get_opposite_node(node)
-            for node in collect_nodes(cross_streets - self._streets)
+            for node in cross_nodes
             for segment in self._segments_by_node[node]
             if segment.length_m <= MAX_CONNECTOR_LENGTH_M
         )
 
     def find_dead_ends(self) -> set[Point]:
         """Return the nodes at which the street ends and only footpaths continue."""
+        charge_work(3 * len(self._nodes))
         return {
             node
             for node in self._nodes
@@ -74,10 +81,11 @@ class StreetTracer:
 
     def find_bends(self) -> set[Point]:
         """Return the nodes at which the street continues and no other street meets it."""
+        charge_work(len(self._nodes) / 2)
         return {node for node in self._nodes if len(self._segments_by_node[node]) == 2}
 
     def trace_paths(self, sources: set[Point], targets: set[Point]) -> list[Path]:
-        """Return the shortest way from any source to any target, as one path between gaps."""
+        """Return the shortest path from any source to any target, split at its gaps."""
         return self._search(sources, targets, allow_gaps=False) or self._search(
             sources, targets, allow_gaps=True
         )
@@ -103,6 +111,7 @@ class StreetTracer:
     def _iterate_neighbors(
         self, node: Point, allow_gaps: bool
     ) -> Iterator[tuple[Point, float, Segment | None]]:
+        charge_work(5)
         own_segment_count = 0
         for segment in self._segments_by_node[node]:
             neighbor = segment.get_opposite_node(node)
@@ -112,6 +121,7 @@ class StreetTracer:
             elif segment.length_m <= MAX_CONNECTOR_LENGTH_M and neighbor in self._nodes:
                 yield neighbor, segment.length_m * CONNECTOR_COST_FACTOR, segment
         if allow_gaps and own_segment_count == 1:
+            charge_work(len(self._nodes))
             for neighbor in self._nodes:
                 distance_m = compute_distance_m(node, neighbor)
                 if distance_m <= MAX_GAP_LENGTH_M:
@@ -120,18 +130,20 @@ class StreetTracer:
 
 def build_paths(target: Point, steps: dict[Point, Step]) -> list[Path]:
     """Follow `steps` back from `target`, starting a new path after each gap."""
-    way: list[Step] = []
+    reversed_steps: list[Step] = []
     node = target
     while node in steps:
-        way.append(steps[node])
+        reversed_steps.append(steps[node])
         node = steps[node][0]
 
     paths = [Path([], [])]
-    for node, segment in reversed(way):
+    for node, segment in reversed(reversed_steps):
         if segment is None:
             paths.append(Path([], []))
             continue
         points = unpack_polyline(segment.polyline)
+        # This also pays for simplifying the points later.
+        charge_work(4 * len(points))
         paths[-1].segments.append(segment)
         paths[-1].points[-1:] = points if node == segment.start else reversed(points)
     return [path for path in paths if path.length_m > 0]

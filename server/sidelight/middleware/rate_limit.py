@@ -50,6 +50,9 @@ class RateLimiter:
 
 def hash_client_address(host: str) -> int:
     """Hash `host` with the process's random seed. The hosts of an IPv6 /64 share one hash."""
+    # Raising AddressValueError for each IPv4 client takes longer than counting its request.
+    if ":" not in host:
+        return hash(host)
     try:
         address = IPv6Address(host)
     except AddressValueError:

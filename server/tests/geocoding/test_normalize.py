@@ -1,7 +1,7 @@
 import pytest
 
-from sidelight.geocoding.display import format_street_name
 from sidelight.geocoding.normalize import create_key, tokenize_name
+from sidelight.geocoding.street_name_format import format_street_name
 
 
 @pytest.mark.parametrize(

@@ -6,13 +6,14 @@ from rapidfuzz import fuzz
 
 from sidelight.boroughs import Borough, find_zip_code_borough
 from sidelight.gazetteer.records import encode_hyphenated_house_number
-from sidelight.geocoding.display import format_street_name
 from sidelight.geocoding.locations import Address
 from sidelight.geocoding.network import AddressRange, Street
 from sidelight.geocoding.normalize import DIRECTIONS, STREET_TYPES, Tokens, tokenize_name
 from sidelight.geocoding.resolvers.match import Match
 from sidelight.geocoding.schemas import Precision
-from sidelight.geocoding.street_index import MAX_NAME_TOKEN_COUNT, StreetIndex, Streets, create_stem
+from sidelight.geocoding.street_index import MAX_NAME_TOKEN_COUNT, StreetIndex, Streets
+from sidelight.geocoding.street_name_format import format_street_name
+from sidelight.geocoding.street_name_forms import create_stem
 from sidelight.geometry import Point, compute_distance_m, interpolate_point, unpack_polyline
 
 # A corner building's number may lie just outside the range of its block.

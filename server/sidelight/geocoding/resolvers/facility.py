@@ -6,9 +6,11 @@ from typing import NamedTuple
 
 from sidelight.gazetteer.records import SiteRecord
 from sidelight.geocoding.normalize import Tokens
-from sidelight.geocoding.site_index import Park, remove_generic_words, tokenize_site_name
+from sidelight.geocoding.site_index import Park
+from sidelight.geocoding.site_names import remove_generic_words, tokenize_site_name
 from sidelight.geocoding.street_index import StreetIndex
 from sidelight.geocoding.tracing import collect_nodes
+from sidelight.geocoding.work_budget import charge_work
 from sidelight.geometry import Point, cluster_points, compute_distance_m
 
 # The values of `primary_sport` of the fields that a sport is played on, likeliest first.
@@ -79,6 +81,7 @@ def find_section_points(
 
 
 def find_nearest_field(fields: list[SiteRecord], points: Collection[Point]) -> SiteRecord | None:
+    charge_work(len(fields) * len(points) / 2)
     distances_m = {
         each: min(compute_distance_m(each.point, point) for point in points)
         for each in (fields if points else [])

@@ -1,11 +1,11 @@
 """Resolves "A and B" to the corners at which two streets meet."""
 
-from sidelight.geocoding.display import format_street_name
 from sidelight.geocoding.locations import Intersection
 from sidelight.geocoding.network import StreetNetwork
 from sidelight.geocoding.resolvers.match import Match
 from sidelight.geocoding.schemas import Precision
 from sidelight.geocoding.street_index import StreetIndex, Streets
+from sidelight.geocoding.street_name_format import format_street_name
 from sidelight.geocoding.tracing import StreetTracer
 from sidelight.geometry import Point, cluster_points, compute_centroid
 

@@ -1,18 +1,20 @@
 """Resolves a list of stretches to its paths and a point on its main street."""
 
 from collections import defaultdict
-from collections.abc import Mapping
+from collections.abc import Iterator, Mapping
+from contextlib import suppress
 
 from sidelight.boroughs import Borough
 from sidelight.gazetteer.records import Roadway
-from sidelight.geocoding.display import format_street_name
 from sidelight.geocoding.locations import Route, Stretch
 from sidelight.geocoding.network import Segment, Street, StreetNetwork
-from sidelight.geocoding.resolvers.stretch import resolve_stretch
+from sidelight.geocoding.resolvers.stretch import StretchMatch, resolve_stretch
 from sidelight.geocoding.results import create_result
 from sidelight.geocoding.schemas import GeocodeResult, Precision
 from sidelight.geocoding.street_index import StreetIndex
+from sidelight.geocoding.street_name_format import format_street_name
 from sidelight.geocoding.tracing import Path
+from sidelight.geocoding.work_budget import WorkLimitError
 from sidelight.geometry import compute_midpoint_bearing_deg, interpolate_point, simplify_polyline
 
 SIMPLIFICATION_TOLERANCE_M = 2
@@ -64,11 +66,20 @@ def trace_in_other_borough(
     return matches[0] if len(matches) == 1 else []
 
 
+def iterate_matches(
+    route: Route, network: StreetNetwork, index: StreetIndex
+) -> Iterator[StretchMatch]:
+    """Resolve the stretches of `route` in order, until the work budget is exhausted."""
+    with suppress(WorkLimitError):
+        for stretch in route.stretches:
+            yield resolve_stretch(stretch, network, index)
+
+
 def resolve_route(
     route: Route, borough: Borough, network: StreetNetwork, indexes: Mapping[Borough, StreetIndex]
 ) -> GeocodeResult | None:
     """A route may continue in other boroughs, but its point is in `borough`."""
-    matches = [resolve_stretch(stretch, network, indexes[borough]) for stretch in route.stretches]
+    matches = list(iterate_matches(route, network, indexes[borough]))
     paths = [path for match in matches for path in match.paths]
     if not paths:
         corner = next((match.corner for match in matches if match.corner), None)
@@ -76,9 +87,10 @@ def resolve_route(
 
     main_path = find_main_path(paths)
     other_indexes = [index for other, index in indexes.items() if other is not borough]
-    for stretch, match in zip(route.stretches, matches, strict=True):
-        if not match.paths:
-            paths += trace_in_other_borough(stretch, network, other_indexes)
+    with suppress(WorkLimitError):
+        for stretch, match in zip(route.stretches, matches, strict=False):
+            if not match.paths:
+                paths += trace_in_other_borough(stretch, network, other_indexes)
 
     polylines = [
         simplify_polyline(path.points, SIMPLIFICATION_TOLERANCE_M)

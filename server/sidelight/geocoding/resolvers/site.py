@@ -8,13 +8,10 @@ from sidelight.geocoding.locations import Site
 from sidelight.geocoding.resolvers.facility import resolve_facility, resolve_partial_area_name
 from sidelight.geocoding.resolvers.match import Match
 from sidelight.geocoding.schemas import Precision
-from sidelight.geocoding.site_index import (
-    NamedSite,
-    SiteIndex,
-    remove_generic_words,
-    tokenize_site_name,
-)
+from sidelight.geocoding.site_index import NamedSite, SiteIndex
+from sidelight.geocoding.site_names import remove_generic_words, tokenize_site_name
 from sidelight.geocoding.street_index import StreetIndex
+from sidelight.geocoding.work_budget import charge_work
 from sidelight.geometry import cluster_points
 
 PRECISIONS = {
@@ -56,8 +53,9 @@ def resolve_site(
     street_index: StreetIndex,
 ) -> list[Match]:
     """`facility_ids` belong to the whole text, so an area must also agree with `site` by name."""
+    charge_work(2 * len(site.facility_name) + 10 * len(facility_ids))
     areas = list(filter(None, map(index.find_area, facility_ids)))
-    facility_name = tokenize_site_name(site.facility_name)
+    facility_name = tokenize_site_name(site.facility_name) if areas else ()
     for area in areas:
         if tokenize_site_name(area.record.name) == facility_name:
             return create_matches([area.record])

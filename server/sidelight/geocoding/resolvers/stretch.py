@@ -10,6 +10,7 @@ from sidelight.geocoding.normalize import Tokens, create_key
 from sidelight.geocoding.resolvers.intersection import CORNER_RADIUS_M
 from sidelight.geocoding.street_index import MAX_NAME_TOKEN_COUNT, StreetIndex, Streets
 from sidelight.geocoding.tracing import Path, StreetTracer
+from sidelight.geocoding.work_budget import charge_work
 from sidelight.geometry import Point, cluster_points, compute_centroid, compute_distance_m
 
 BEND_KEY = "BEND"
@@ -77,6 +78,7 @@ def iterate_tracers(
 
 
 def resolve_stretch(stretch: Stretch, network: StreetNetwork, index: StreetIndex) -> StretchMatch:
+    charge_work(50)
     corners: list[list[Point]] = []
     for tracer in iterate_tracers(stretch.street, network, index):
         sources = find_corner_nodes(stretch.from_street, tracer, index)

@@ -26,7 +26,7 @@ class Park:
 
     record: SiteRecord
     areas_by_name: dict[Tokens, SiteRecord] = field(default_factory=dict)
-    athletic_fields: list[SiteRecord] = field(default_factory=list)
+    fields_by_sport: dict[str, list[SiteRecord]] = field(default_factory=dict)
 
 
 @dataclass(frozen=True, slots=True)
@@ -83,7 +83,7 @@ class SiteIndex:
             park = self._parks_by_id.setdefault(record.park_id, park)
         site = NamedSite(park, record)
         if record.type is SiteType.ATHLETIC_FIELD:
-            park.athletic_fields.append(record)
+            park.fields_by_sport.setdefault(record.sport_code, []).append(record)
         elif record.type is SiteType.PERMIT_AREA:
             park.areas_by_name.setdefault(tokenize_site_name(record.name), record)
             self._areas_by_facility_id[record.facility_id] = site

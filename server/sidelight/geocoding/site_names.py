@@ -23,7 +23,7 @@ NAME_SEPARATOR_PATTERN = re.compile(r"[()/]| - ")
 
 
 def tokenize_site_name(name: str) -> Tokens:
-    return tuple(token for token in tokenize_name(name) if token not in FILLER_WORDS)
+    return tuple([token for token in tokenize_name(name) if token not in FILLER_WORDS])
 
 
 def remove_generic_words(name: Tokens) -> Tokens:

@@ -1,6 +1,7 @@
 """Street names as the app shows them."""
 
 import re
+from functools import cache
 
 LOWER_CASE_WORDS = {"OF", "THE", "AND"}
 ACRONYMS = {"FDR", "JFK", "RFK", "LGA"}
@@ -22,6 +23,7 @@ def format_word(word: str) -> str:
     return word if word in ACRONYMS else DISPLAY_WORDS.get(word, word.title())
 
 
+@cache
 def format_street_name(name: str) -> str:
     """Turn a centerline name such as "E 44 ST" into "E 44th St"."""
     text = " ".join(map(format_word, name.replace(" 1/2", "½").split()))

@@ -8,7 +8,7 @@ import httpx
 import pytest
 
 from sidelight.boroughs import Borough
-from sidelight.geocoding.schemas import MAX_BATCH_SIZE, MAX_TEXT_LENGTH
+from sidelight.geocoding.schemas import MAX_TEXT_LENGTH
 from tests.geocoding.builders import (
     create_area,
     create_geocoder,
@@ -37,6 +37,9 @@ def geocoder():
 
 def create_longest_text(fragment):
     return "".join(fragment.format(n) for n in range(1, 1000))[:MAX_TEXT_LENGTH]
+
+
+COSTLY_QUERY = {"text": create_longest_text("a{} bet b and c,"), "borough": "Manhattan"}
 
 
 def count_calls(geocoder, text, facility_ids=()):
@@ -74,16 +77,14 @@ def test_route_past_the_limit_keeps_its_first_stretches(geocoder):
 
 
 def test_batch_past_the_limit_is_refused(sample_client):
-    query = {"text": create_longest_text("a{} bet b and c,"), "borough": "Manhattan"}
-
-    response = sample_client.post("/v1/geocode/batch", json={"queries": [query] * 200})
+    response = sample_client.post("/v1/geocode/batch", json={"queries": [COSTLY_QUERY] * 200})
 
     assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
     assert response.json()["message"].endswith("Send smaller batches.")
 
 
 def test_health_answers_during_a_batch(sample_client):
-    queries = [{"text": "350 5th Ave", "borough": "Manhattan"}] * MAX_BATCH_SIZE
+    queries = [COSTLY_QUERY] * 20
 
     async def count_health_responses():
         transport = httpx.ASGITransport(sample_client.app)
@@ -95,4 +96,4 @@ def test_health_answers_during_a_batch(sample_client):
                 await asyncio.sleep(0)
             return response_count
 
-    assert asyncio.run(count_health_responses()) >= MAX_BATCH_SIZE
+    assert asyncio.run(count_health_responses()) >= len(queries)

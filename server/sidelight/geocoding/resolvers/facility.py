@@ -59,12 +59,11 @@ def parse_field_name(facility_name: str) -> FieldName | None:
 
 
 def find_areas_with_words(parks: list[Park], name: Tokens) -> list[SiteRecord]:
-    words = set(name)
     return [
         area
         for park in parks
         for area_name, area in park.areas_by_name.items()
-        if words and words.issubset(area_name)
+        if name and name[0] in area_name and set(name).issubset(area_name)
     ]
 
 
@@ -81,10 +80,11 @@ def find_section_points(
 
 
 def find_nearest_field(fields: list[SiteRecord], points: Collection[Point]) -> SiteRecord | None:
+    if not points:
+        return None
     charge_work(len(fields) * len(points) / 2)
     distances_m = {
-        each: min(compute_distance_m(each.point, point) for point in points)
-        for each in (fields if points else [])
+        each: min(compute_distance_m(each.point, point) for point in points) for each in fields
     }
     nearest = min(distances_m, key=distances_m.__getitem__, default=None)
     return nearest if nearest and distances_m[nearest] <= MAX_SECTION_DISTANCE_M else None
@@ -98,8 +98,7 @@ def find_athletic_field(
         each
         for code in name.sport_codes
         for park in parks
-        for each in park.athletic_fields
-        if each.sport_code == code
+        for each in park.fields_by_sport.get(code, ())
     ]
     numbered = [each for each in fields if normalize_field_number(each.name) == name.number]
     points = find_section_points(parks, name.section_name, index)

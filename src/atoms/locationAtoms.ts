@@ -1,6 +1,7 @@
 import { atom } from 'jotai';
 
 import type { Coordinates } from '@/lib/geo/coordinates';
+import type { PositionFix } from '@/services/location/deviceLocation';
 
 import { runtimeAtom } from './runtimeAtoms';
 import { settingsAtom } from './settingsAtoms';
@@ -27,7 +28,7 @@ export type PositionFailure = 'denied' | 'noFix';
 /** Takes a fix that the user asked for, so it may prompt for the permission. */
 export const requestPositionAtom = atom(
   null,
-  async (get, set): Promise<Coordinates | PositionFailure> => {
+  async (get, set): Promise<PositionFix | PositionFailure> => {
     const { location } = get(runtimeAtom).services;
     try {
       if ((await location.requestPermission()) !== 'granted') return 'denied';

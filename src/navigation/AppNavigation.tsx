@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -6,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { SheetHost } from '@/components/sheets/SheetHost';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import type { RootStackParamList } from '@/lib/routes';
 
@@ -25,9 +25,9 @@ export function AppNavigation(): ReactElement {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
       onReady={() => setIsReady(true)}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

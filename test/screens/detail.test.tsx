@@ -25,7 +25,7 @@ async function pressButton(name: string) {
 
 test('a screen reader moves the time in steps of 15 minutes', async () => {
   await openParade();
-  await fireEvent(screen.getByRole('slider', { name: 'Time of day' }), 'accessibilityAction', {
+  await fireEvent(screen.getByRole('adjustable', { name: 'Time of day' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

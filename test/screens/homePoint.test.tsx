@@ -54,6 +54,14 @@ test('the current location becomes the home point', async () => {
   expect(readHomePoint()).toMatchObject({ ...FAKE_POSITION, source: 'gps' });
 });
 
+test('an approximate fix is refused as the home point', async () => {
+  const { readHomePoint } = await openSheet('gps=approximate');
+  await pressButton('Use current location');
+
+  expect(screen.getByText('Your position is only approximate')).toBeOnTheScreen();
+  expect(readHomePoint()).toBeNull();
+});
+
 test('the chosen candidate becomes the point that distances are measured from', async () => {
   const { readHomePoint } = await openSheet();
   await searchAddress(' 350 5th ave ');

@@ -48,7 +48,8 @@ export function TimeSlider({ span, light, valueMs, onChange }: TimeSliderProps):
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, `role="slider"` lacks the trait that lets VoiceOver adjust the value.
+      accessibilityRole="adjustable"
       accessibilityLabel="Time of day"
       aria-valuemin={0}
       aria-valuemax={minuteCount}

@@ -2,7 +2,7 @@ import { useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { type PositionFailure, requestPositionAtom } from '@/atoms/locationAtoms';
+import { requestPositionAtom } from '@/atoms/locationAtoms';
 import { Notice } from '@/components/feedback/Notice';
 import { FormGroup } from '@/components/forms/FormGroup';
 import { FormRow } from '@/components/forms/FormRow';
@@ -11,7 +11,7 @@ import { useSingleAction } from '@/hooks/useSingleAction';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import type { HomePoint } from '@/lib/settings/settings';
 
-import { POSITION_FAILURE_TEXT } from './positionFailureText';
+import { type HomePointFailure, POSITION_FAILURE_TEXT } from './positionFailureText';
 
 type CurrentLocationOptionProps = { onSelect: (homePoint: HomePoint) => void };
 
@@ -19,13 +19,14 @@ export function CurrentLocationOption({ onSelect }: CurrentLocationOptionProps):
   const colors = useThemeColors();
   const { location } = useRuntime().services;
   const requestPosition = useSetAtom(requestPositionAtom);
-  const [failure, setFailure] = useState<PositionFailure | null>(null);
+  const [failure, setFailure] = useState<HomePointFailure | null>(null);
 
   const { run: handleLocate, isRunning: isLocating } = useSingleAction(async () => {
     setFailure(null);
     const outcome = await requestPosition();
     if (typeof outcome === 'string') setFailure(outcome);
-    else onSelect({ ...outcome, source: 'gps', label: 'Saved location' });
+    else if (outcome.isApproximate) setFailure('approximate');
+    else onSelect({ lat: outcome.lat, lon: outcome.lon, source: 'gps', label: 'Saved location' });
   });
 
   function handleOpenSettings(): void {
@@ -51,7 +52,7 @@ export function CurrentLocationOption({ onSelect }: CurrentLocationOptionProps):
           icon={failure === 'denied' ? 'crosshairs-off' : 'crosshairs-question'}
           {...POSITION_FAILURE_TEXT[failure]}
           action={
-            failure === 'denied' ? { label: 'Settings', onPress: handleOpenSettings } : undefined
+            failure === 'noFix' ? undefined : { label: 'Settings', onPress: handleOpenSettings }
           }
         />
       )}

@@ -8,7 +8,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       heading: 'What stays on your phone',
       paragraphs: [
-        'Your home point, plan, notes and settings are stored only on this phone, encrypted with a key that never leaves it. Deleting the app deletes them.',
+        'Your home point, plan, notes and settings are stored only on this phone, encrypted with a key that never leaves it. Deleting the app deletes them. A day-before reminder shows its note, so the note can appear on your lock screen.',
         'Distances and light times are worked out on the phone, and notifications are scheduled there. Your location is never sent to Sidelight’s server.',
       ],
     },

@@ -10,6 +10,9 @@ import { MIN_TOUCH_TARGET } from '@/lib/theme/layout';
 
 import { PRO_ROWS } from './proRows';
 
+/** The native sliders ignore `aria-valuetext` and speak the entry at the index of their value. */
+const SPOKEN_VALUES = Array.from({ length: ALERT_RADIUS_KM.max + 1 }, (_, index) => String(index));
+
 type RadiusRowProps = { radiusKm: number; onChange: (radiusKm: number) => void };
 
 /** Reports a drag once, when it ends, and each step of a screen reader at once. */
@@ -38,6 +41,8 @@ export function RadiusRow({ radiusKm, onChange }: RadiusRowProps): ReactElement 
       <View className="-mt-2 px-4 pb-1">
         <Slider
           accessibilityLabel={PRO_ROWS.radius.label}
+          accessibilityIncrements={SPOKEN_VALUES}
+          accessibilityUnits="kilometers"
           aria-valuemin={ALERT_RADIUS_KM.min}
           aria-valuemax={ALERT_RADIUS_KM.max}
           aria-valuenow={shownRadiusKm}

@@ -2,9 +2,7 @@ import { atom } from 'jotai';
 
 import { createObservedAtom, runtimeAtom } from './runtimeAtoms';
 
-export const permitManifestAtom = createObservedAtom(({ storage }) => storage.permits.manifest, {
-  isBackground: true,
-});
+export const permitManifestAtom = createObservedAtom(({ storage }) => storage.permits.manifest);
 
 /** The permit storage, as a new object after each refresh so that its readers run again. */
 export const permitReaderAtom = atom((get) => {

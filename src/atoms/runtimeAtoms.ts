@@ -1,6 +1,5 @@
 import { type Atom, atom } from 'jotai';
 import { atomWithLazy } from 'jotai/utils';
-import { startTransition } from 'react';
 
 import type { Runtime } from '@/tasks/runtime';
 import type { Observable } from '@/utils/observable';
@@ -9,21 +8,16 @@ export const runtimeAtom = atomWithLazy<Runtime>(() => {
   throw new Error('runtimeAtom was read outside ServicesProvider');
 });
 
-/**
- * A read-only atom that follows one of the runtime's observables. With `isBackground`, React
- * renders its changes in slices that input can interrupt.
- */
+/** A read-only atom that follows one of the runtime's observables. */
 export function createObservedAtom<Value>(
   selectObservable: (runtime: Runtime) => Observable<Value>,
-  { isBackground = false } = {},
 ): Atom<Value> {
   const sourceAtom = atom((get) => {
     const observable = selectObservable(get(runtimeAtom));
     const valueAtom = atom(observable.read());
     valueAtom.onMount = (setValue) => {
-      const updateValue = (): void => setValue(observable.read());
-      updateValue();
-      return observable.subscribe(isBackground ? () => startTransition(updateValue) : updateValue);
+      setValue(observable.read());
+      return observable.subscribe(() => setValue(observable.read()));
     };
     return valueAtom;
   });

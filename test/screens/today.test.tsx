@@ -29,7 +29,7 @@ test('the week strip switches the day', async () => {
   await renderApp(await createCachedRuntime());
   await userEvent.press(await screen.findByRole('tab', { name: /^Mon 14/ }));
 
-  expect(screen.getByText('June 14 · Tomorrow')).toBeOnTheScreen();
+  expect(await screen.findByText('June 14 · Tomorrow')).toBeOnTheScreen();
 });
 
 test('a corrupt cached day is downloaded again', async () => {

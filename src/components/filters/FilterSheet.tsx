@@ -1,5 +1,5 @@
 import { useAtom, useAtomValue } from 'jotai';
-import { type ReactElement, startTransition, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { listedAssignmentsAtom } from '@/atoms/dayAtoms';
 import { filtersAtom } from '@/atoms/filterAtoms';
@@ -21,11 +21,7 @@ export function FilterSheet({ facet, onClose }: FilterSheetProps): ReactElement 
   const filtersWithoutFacet = { ...draft, [facet.key]: NO_FILTERS[facet.key] };
 
   return (
-    <Sheet
-      title={facet.name}
-      onConfirm={() => startTransition(() => setFilters(draft))}
-      onClose={onClose}
-    >
+    <Sheet title={facet.name} onConfirm={() => setFilters(draft)} onClose={onClose}>
       <FormGroup>
         {facet.role === 'checkbox' && (
           <OptionRow

@@ -1,11 +1,12 @@
 import { useAtom, useAtomValue } from 'jotai';
-import { memo, type ReactElement, startTransition, useCallback, useOptimistic } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 
 import { weekDatesAtom } from '@/atoms/clockAtoms';
 import { selectedDateAtom } from '@/atoms/dayAtoms';
 import { permitManifestAtom } from '@/atoms/permitAtoms';
 import { TranslucentSurface } from '@/components/surfaces/TranslucentSurface';
 import type { IsoDate } from '@/lib/time/isoDate';
+import { runAfterNextFrame } from '@/utils/runAfterNextFrame';
 
 import { WeekStripDay } from './WeekStripDay';
 
@@ -14,17 +15,16 @@ export const WeekStrip = memo(function WeekStrip(): ReactElement {
   const dates = useAtomValue(weekDatesAtom);
   const manifest = useAtomValue(permitManifestAtom);
   const [selectedDate, setSelectedDate] = useAtom(selectedDateAtom);
-  const [highlightedDate, setHighlightedDate] = useOptimistic(selectedDate);
+  const [pressedDate, setPressedDate] = useState<IsoDate | null>(null);
 
-  // The highlight moves in the next frame, while the day's content renders in the background.
-  const handleSelect = useCallback(
-    (date: IsoDate) =>
-      startTransition(() => {
-        setHighlightedDate(date);
-        setSelectedDate(date);
-      }),
-    [setHighlightedDate, setSelectedDate],
-  );
+  // The highlight moves first, as the day's content takes longer than a frame to render.
+  useEffect(() => {
+    if (pressedDate === null) return;
+    return runAfterNextFrame(() => {
+      setSelectedDate(pressedDate);
+      setPressedDate(null);
+    });
+  }, [pressedDate, setSelectedDate]);
 
   return (
     <TranslucentSurface
@@ -37,8 +37,8 @@ export const WeekStrip = memo(function WeekStrip(): ReactElement {
           key={date}
           date={date}
           topScore={manifest?.days[date]?.topScore ?? null}
-          isSelected={date === highlightedDate}
-          onSelect={handleSelect}
+          isSelected={date === (pressedDate ?? selectedDate)}
+          onSelect={setPressedDate}
         />
       ))}
     </TranslucentSurface>

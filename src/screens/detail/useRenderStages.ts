@@ -1,5 +1,7 @@
 import { useDeferredValue, useEffect, useState } from 'react';
 
+import { runAfterNextFrame } from '@/utils/runAfterNextFrame';
+
 type RenderStages = {
   /** True from the second frame on, while the opening transition is still at its start. */
   isPastFirstFrame: boolean;
@@ -12,13 +14,7 @@ export function useRenderStages(): RenderStages {
   const [isPastFirstFrame, setIsPastFirstFrame] = useState(false);
   const isComplete = useDeferredValue(isPastFirstFrame);
 
-  useEffect(() => {
-    // The outer callback runs before the first frame is drawn.
-    let frameId = requestAnimationFrame(() => {
-      frameId = requestAnimationFrame(() => setIsPastFirstFrame(true));
-    });
-    return () => cancelAnimationFrame(frameId);
-  }, []);
+  useEffect(() => runAfterNextFrame(() => setIsPastFirstFrame(true)), []);
 
   return { isPastFirstFrame, isComplete };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { SearchField } from '@/components/forms/SearchField';
 import { Page } from '@/components/surfaces/Page';
 import { QUERY_MAX_LENGTH } from '@/lib/search/searchAssignments';
+import { runAfterNextFrame } from '@/utils/runAfterNextFrame';
 
 import { SearchResults } from './SearchResults';
 import { useSearchEntries } from './useSearchEntries';
@@ -17,7 +18,10 @@ export function SearchScreen(): ReactElement {
   const { top } = useSafeAreaInsets();
   const entries = useSearchEntries();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
+  const [searchedQuery, setSearchedQuery] = useState('');
+
+  // A typed character shows before its results are rendered.
+  useEffect(() => runAfterNextFrame(() => setSearchedQuery(query)), [query]);
 
   return (
     <Page
@@ -35,8 +39,8 @@ export function SearchScreen(): ReactElement {
         </View>
       }
     >
-      {entries && deferredQuery.trim() ? (
-        <SearchResults entries={entries} query={deferredQuery} />
+      {entries && searchedQuery.trim() ? (
+        <SearchResults entries={entries} query={searchedQuery} />
       ) : (
         <EmptyState
           icon="magnify"

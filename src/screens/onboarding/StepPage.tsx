@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { Button } from '@/components/buttons/Button';
 import { HeroPage } from '@/components/surfaces/HeroPage';
 import { AppText } from '@/components/text/AppText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSingleAction } from '@/hooks/useSingleAction';
 import { COMPACT_MAX_FONT_SCALE, TRANSITION_MS } from '@/lib/theme/layout';
@@ -20,6 +21,7 @@ type StepPageProps = { step: OnboardingStep; onFinish: () => void };
 
 export function StepPage({ step, onFinish }: StepPageProps): ReactElement {
   const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
   const requestPermission = useRequestPermission();
   const { title, message, actionLabel, permission, background, hero } = step;
 
@@ -72,7 +74,7 @@ export function StepPage({ step, onFinish }: StepPageProps): ReactElement {
           />
           <AppText
             role="heading"
-            variant={isShortScreen ? 'headline' : 'title'}
+            variant={isShortScreen && !isLargeText ? 'headline' : 'title'}
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             className="text-center"
           >

@@ -53,7 +53,7 @@ export const PRO_STATES: ScreenState[] = [
   buildPaywallState('load-failed', { store: 'failed' }, 'Couldn’t load the plans'),
   buildPaywallState('unavailable', { store: 'unavailable' }, 'The store isn’t available'),
   buildPaywallState('purchasing', { purchase: 'loading' }, 'Waiting for the store', 'Subscribe'),
-  buildPaywallState('cancelled', { purchase: 'cancelled' }, 'Purchase cancelled', 'Subscribe'),
+  buildPaywallState('cancelled', { purchase: 'cancelled' }, 'Purchase canceled', 'Subscribe'),
   buildPaywallState('deferred', { purchase: 'deferred' }, 'Waiting for approval', 'Subscribe'),
   buildPaywallState('failed', { purchase: 'failed' }, 'didn’t go through', 'Subscribe'),
   buildPaywallState('rejected', { purchase: 'invalid' }, 'receipt wasn’t valid', 'Subscribe'),

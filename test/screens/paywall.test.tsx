@@ -35,7 +35,7 @@ test('a purchase returns to Settings, unlocked', async () => {
 });
 
 test.each([
-  ['purchase=cancelled', 'Purchase cancelled'],
+  ['purchase=cancelled', 'Purchase canceled'],
   ['purchase=failed', 'The purchase didn’t go through'],
 ])('%s says so and allows another attempt', async (scenario, expectedTitle) => {
   await openPaywall(scenario);

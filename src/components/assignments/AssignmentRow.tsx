@@ -56,6 +56,7 @@ export const AssignmentRow = memo(function AssignmentRow({
   const goldenLine = goldenMinutes > 0 && `${goldenMinutes} min of golden hour`;
   const times = listRowTimes(assignment);
   const facts = [CATEGORY_LABELS[category], BOROUGH_LABELS[borough]];
+  const unbrokenDistance = `· ${formatDistance(distanceKm)}`.replaceAll(' ', '\u00A0');
   // The visible text in its visible order, as voice control needs, then what only colour shows.
   const spokenParts = [
     `Score ${score}`,
@@ -98,7 +99,7 @@ export const AssignmentRow = memo(function AssignmentRow({
             {name} {isPlanned && isStarShown && <Icon name="star" size={15} color="accent" />}
           </AppText>
           <IconText icon={CATEGORY_ICONS[category]}>
-            {[...facts, formatDistance(distanceKm).replace(' ', '\u00A0')].join(' · ')}
+            {`${facts.join(' · ')} ${unbrokenDistance}`}
           </IconText>
           {isLocationShown && (
             <IconText icon="map-marker-outline" numberOfLines={isLargeText ? 2 : 1}>
@@ -117,11 +118,7 @@ export const AssignmentRow = memo(function AssignmentRow({
           )}
           {children}
         </View>
-        <RowTimes
-          times={times}
-          isDimmed={hasEnded}
-          className={isLargeText ? 'flex-row flex-wrap items-center gap-x-3' : 'items-end gap-0.5'}
-        />
+        <RowTimes times={times} isDimmed={hasEnded} isInline={isLargeText} />
       </View>
     </Touchable>
   );

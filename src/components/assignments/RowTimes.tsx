@@ -5,12 +5,12 @@ import { AppText } from '@/components/text/AppText';
 import { TimeText } from '@/components/text/TimeText';
 import type { RowTime } from '@/lib/permits/rowTimes';
 
-type RowTimesProps = { times: RowTime[]; isDimmed: boolean; className: string };
+type RowTimesProps = { times: RowTime[]; isDimmed: boolean; isInline: boolean };
 
 /** The start in the accent colour, then the end in grey. */
-export function RowTimes({ times, isDimmed, className }: RowTimesProps): ReactElement {
+export function RowTimes({ times, isDimmed, isInline }: RowTimesProps): ReactElement {
   return (
-    <View className={className}>
+    <View className={isInline ? 'flex-row flex-wrap items-center gap-x-1' : 'items-end gap-0.5'}>
       {times.map(({ words, minuteOfDay }, index) => {
         const isStart = index === 0;
         const color = isStart && !isDimmed ? 'accent' : 'secondary';
@@ -21,7 +21,7 @@ export function RowTimes({ times, isDimmed, className }: RowTimesProps): ReactEl
         ) : (
           <TimeText
             key={index}
-            prefix={words}
+            prefix={isInline && !isStart ? '–' : words}
             minuteOfDay={minuteOfDay}
             variant={isStart ? 'time' : 'chip'}
             color={color}

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/icons/Icon';
 import type { ColorToken } from '@/lib/theme/colors';
+import { MAX_FONT_SCALE } from '@/lib/theme/layout';
 import type { TextVariant } from '@/lib/theme/typography';
 
 import { AppText } from './AppText';
@@ -23,9 +24,16 @@ export function IconText({
   numberOfLines,
   children,
 }: IconTextProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <View className="shrink flex-row gap-1">
-      <Icon name={icon} size={14} color={color} className="pt-0.5" />
+      <Icon
+        name={icon}
+        size={14 * Math.min(fontScale, MAX_FONT_SCALE)}
+        color={color}
+        className="pt-0.5"
+      />
       <AppText variant={variant} color={color} numberOfLines={numberOfLines} className="shrink">
         {children}
       </AppText>

@@ -6,7 +6,7 @@ export const BILLING_MESSAGES = {
     title: 'Sidelight Pro is on',
     message: 'Your alerts, radius and saved filters are unlocked.',
   },
-  cancelled: { title: 'Purchase cancelled', message: 'You weren’t charged.' },
+  cancelled: { title: 'Purchase canceled', message: 'You weren’t charged.' },
   deferred: {
     title: 'Waiting for approval',
     message: 'Pro turns on once the store approves your payment.',

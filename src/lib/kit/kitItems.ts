@@ -14,7 +14,7 @@ export const KIT_ITEMS = {
     category: 'Camera',
     summary: 'Small enough that nobody poses',
     reason:
-      'People read a big body and a long lens as press, and they perform or turn away. A fixed-lens compact reads as a neighbour. Its leaf shutter is close to silent and syncs with flash at almost any speed.',
+      'People read a big body and a long lens as press, and they perform or turn away. A fixed-lens compact reads as a neighbor. Its leaf shutter is close to silent and syncs with flash at almost any speed.',
     assignments: 'Markets, block parties and processions: anywhere you work at arm’s length.',
     tip: 'Set it before you leave the train: 1/500, f/8, auto ISO. Turn off the focus lamp and the beep, and leave it switched on.',
   },
@@ -42,7 +42,7 @@ export const KIT_ITEMS = {
     category: 'Lens',
     summary: 'Reach from behind the barricade',
     reason:
-      'Without a press card you stay behind the barricades, and an avenue is five lanes wide. The long end reaches the centre line, and stacks ten blocks of flags and heads into one wall.',
+      'Without a press card you stay behind the barricades, and an avenue is five lanes wide. The long end reaches the center line, and stacks ten blocks of flags and heads into one wall.',
     assignments: 'Parades, races and film shoots seen from across the street.',
     tip: 'Find the corner where the route turns. The march comes straight at you there, and you can shoot down its length without leaving the curb.',
   },
@@ -61,7 +61,7 @@ export const KIT_ITEMS = {
     category: 'Light',
     summary: 'Cuts the glare of a high sun',
     reason:
-      'Midday glare comes off windshields, glass towers and wet asphalt, and no edit removes it afterwards. A polarizer takes it out and gives flags, fruit and costumes their colour back.',
+      'Midday glare comes off windshields, glass towers and wet asphalt, and no edit removes it afterwards. A polarizer takes it out and gives flags, fruit and costumes their color back.',
     assignments: 'Daytime parades, markets and anything on the waterfront.',
     tip: 'It works best with the sun at your shoulder, and costs about a stop and a half. Take it off for golden hour, when the glare is the picture.',
   },

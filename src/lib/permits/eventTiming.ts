@@ -4,7 +4,7 @@ import { formatTime } from '@/lib/time/formatTime';
 import { addDays, type IsoDate } from '@/lib/time/isoDate';
 import { getEpochMs, getIsoDate } from '@/lib/time/newYorkTime';
 
-import type { EventTimes } from './assignment';
+import type { Assignment, EventTimes } from './assignment';
 
 /** `started` is for an event with an unknown end, which may or may not still be running. */
 export type EventPhase = 'upcoming' | 'running' | 'started' | 'ended';
@@ -12,8 +12,12 @@ export type EventPhase = 'upcoming' | 'running' | 'started' | 'ended';
 /** A time before 05:00 still belongs to the previous date's night. */
 const NIGHT_END_MS = 5 * HOUR_MS;
 
-export function getEventPhase({ startMs, endMs }: EventTimes, nowMs: number): EventPhase {
-  if (nowMs < startMs) return 'upcoming';
+export function getEventPhase(
+  { date, startMs, endMs }: Pick<Assignment, 'date' | 'startMs' | 'endMs'>,
+  nowMs: number,
+): EventPhase {
+  // A later date of a multi-day event has not begun, although the event has.
+  if (nowMs < Math.max(startMs, getEpochMs(date, 0))) return 'upcoming';
   if (endMs === null) return 'started';
   return nowMs < endMs ? 'running' : 'ended';
 }

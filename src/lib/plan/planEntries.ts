@@ -1,6 +1,6 @@
 import type { Assignment, EventTimes } from '@/lib/permits/assignment';
 import { getEventPhase, isWithinDay } from '@/lib/permits/eventTiming';
-import { MINUTE_MS } from '@/lib/time/duration';
+import { DAY_MS, MINUTE_MS } from '@/lib/time/duration';
 import type { IsoDate } from '@/lib/time/isoDate';
 import { getIsoDate } from '@/lib/time/newYorkTime';
 import { intersectSpans, type TimeSpan } from '@/lib/time/timeSpan';
@@ -54,10 +54,16 @@ function getKnownSpan({ startMs, endMs }: EventTimes): TimeSpan {
   return { startMs, endMs: endMs ?? startMs + MINUTE_MS };
 }
 
+/** An event of more than a day can be shot at any time, so it competes with no other. */
+function isTimeBound({ status, assignment }: PlanEntry): boolean {
+  const { startMs, endMs } = getKnownSpan(assignment);
+  return status === 'active' && endMs - startMs <= DAY_MS;
+}
+
 function isOverlapping(first: PlanEntry, second: PlanEntry): boolean {
   return (
-    first.status === 'active' &&
-    second.status === 'active' &&
+    isTimeBound(first) &&
+    isTimeBound(second) &&
     first.assignment.date === second.assignment.date &&
     first.assignment.id !== second.assignment.id &&
     intersectSpans(getKnownSpan(first.assignment), getKnownSpan(second.assignment)) !== null

@@ -7,6 +7,7 @@ import { RoundButton } from '@/components/buttons/RoundButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SearchField } from '@/components/forms/SearchField';
 import { Page } from '@/components/surfaces/Page';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { QUERY_MAX_LENGTH } from '@/lib/search/searchAssignments';
 import { runAfterNextFrame } from '@/utils/runAfterNextFrame';
 
@@ -16,6 +17,7 @@ import { useSearchEntries } from './useSearchEntries';
 export function SearchScreen(): ReactElement {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const entries = useSearchEntries();
   const [query, setQuery] = useState('');
   const [searchedQuery, setSearchedQuery] = useState('');
@@ -31,7 +33,7 @@ export function SearchScreen(): ReactElement {
           <SearchField
             autoFocus
             accessibilityLabel="Search this week"
-            placeholder="Event, street or park"
+            placeholder={isLargeText ? 'Search' : 'Event, street or park'}
             maxLength={QUERY_MAX_LENGTH}
             value={query}
             onChangeText={setQuery}

@@ -21,7 +21,16 @@ test.each([
   ['13T10:00', '13T12:00', 'ended'],
   ['13T10:00', null, 'started'],
 ])('%s to %s is %s at noon', (start, end, expected) => {
-  expect(getEventPhase(buildTimes(start, end), Date.parse('2027-06-13T12:00-04:00'))).toBe(
-    expected,
-  );
+  expect(
+    getEventPhase(
+      { date: '2027-06-13', ...buildTimes(start, end) },
+      Date.parse('2027-06-13T12:00-04:00'),
+    ),
+  ).toBe(expected);
+});
+
+test('a later date of a running multi-day event is upcoming', () => {
+  const assignment = { date: '2027-06-15', ...buildTimes('12T09:00', '15T18:00') };
+
+  expect(getEventPhase(assignment, Date.parse('2027-06-13T12:00-04:00'))).toBe('upcoming');
 });

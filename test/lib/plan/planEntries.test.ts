@@ -78,6 +78,10 @@ describe('overlaps', () => {
     expect(listFlagTexts([parade, buildEvent('Vigil', hour, null)])).toEqual(expected);
   });
 
+  test('an event of more than a day overlaps nothing', () => {
+    expect(listFlagTexts([parade, buildEvent('Feast', 10, 72)])).toEqual([[], []]);
+  });
+
   test('an unlisted event overlaps nothing', () => {
     expect(listFlagTexts([parade, buildEvent('Fair', 14, 18)], { cached: [parade] })).toEqual([
       [],

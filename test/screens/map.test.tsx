@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Services } from '@/services/services';
 
@@ -69,7 +69,7 @@ test('another day moves the camera to its pins', async () => {
   await openMap();
   await userEvent.press(screen.getByRole('tab', { name: /Monday/ }));
 
-  expect(getBounds()).toMatchObject({ lat: 40.57 });
+  await waitFor(() => expect(getBounds()).toMatchObject({ lat: 40.57 }));
 });
 
 test('the locate button centres the map on the position, and a refresh leaves it there', async () => {

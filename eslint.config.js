@@ -64,7 +64,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: ['test/**', 'e2e/**'],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',

@@ -64,7 +64,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     ignores: ['test/**', 'e2e/**'],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-const SCRIPT_PATH = path.resolve('scripts/dev.mts');
+const SCRIPT_PATH = path.resolve('scripts/dev.mjs');
 
 test('a missing Python environment is named in one line', () => {
   const { status, stderr } = spawnSync('node', [SCRIPT_PATH], { cwd: tmpdir(), encoding: 'utf8' });

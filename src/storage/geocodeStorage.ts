@@ -56,6 +56,14 @@ function getBucketIndex(locationId: string): number {
   return hash % GEOCODE_BUCKET_COUNT;
 }
 
+/** Saving rewrites each bucket that it touches, so batches in this order rewrite the fewest. */
+export function sortByBucket<Location extends LocationKey>(locations: Location[]): Location[] {
+  return locations
+    .map((location) => ({ location, bucketIndex: getBucketIndex(getLocationId(location)) }))
+    .sort((first, second) => first.bucketIndex - second.bucketIndex)
+    .map(({ location }) => location);
+}
+
 function addEntry(bucket: Bucket, entry: Entry): Bucket {
   const { locationId, savedAtMs, result } = entry;
   const geocode: Geocode = result

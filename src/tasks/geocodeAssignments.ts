@@ -4,7 +4,7 @@ import { listWeekDates } from '@/lib/time/isoDate';
 import { getIsoDate } from '@/lib/time/newYorkTime';
 import type { Services } from '@/services/services';
 import type { AppStorage } from '@/storage/appStorage';
-import { GEOCODE_BUCKET_COUNT } from '@/storage/geocodeStorage';
+import { GEOCODE_BUCKET_COUNT, sortByBucket } from '@/storage/geocodeStorage';
 import { createTimeSlicer, type TimeSlicer } from '@/utils/timeSlicer';
 
 type GeocodeContext = {
@@ -36,8 +36,13 @@ async function geocodeQueries(run: Run, queries: GeocodeQuery[]): Promise<void> 
     if (isGeocodeDue(storage.geocodes.read(query), nowMs)) dueQueries.push(query);
   });
 
-  for (let offset = 0; offset < dueQueries.length; offset += BATCH_QUERY_COUNT) {
-    const batch = dueQueries.slice(offset, offset + BATCH_QUERY_COUNT);
+  // The top of the list goes first; the order of the rest is free.
+  const orderedQueries = [
+    ...dueQueries.slice(0, BATCH_QUERY_COUNT),
+    ...sortByBucket(dueQueries.slice(BATCH_QUERY_COUNT)),
+  ];
+  for (let offset = 0; offset < orderedQueries.length; offset += BATCH_QUERY_COUNT) {
+    const batch = orderedQueries.slice(offset, offset + BATCH_QUERY_COUNT);
     const results = await services.geocoder.geocodeLocations(batch);
     await slicer.yieldIfDue();
     const answers = batch.map((location, index) => ({ location, result: results[index] ?? null }));

@@ -3,6 +3,7 @@ import { DAY_MS } from '@/lib/time/duration';
 import { addDays } from '@/lib/time/isoDate';
 import { getIsoDate } from '@/lib/time/newYorkTime';
 import { openAppStorage } from '@/storage/appStorage';
+import { GEOCODE_BUCKET_COUNT } from '@/storage/geocodeStorage';
 import { STORAGE_KEYS } from '@/storage/storageKeys';
 import { BATCH_QUERY_COUNT, geocodeAssignments } from '@/tasks/geocodeAssignments';
 
@@ -233,4 +234,13 @@ describe('an interrupted run', () => {
     // Three requests, four saved buckets, one pruned bucket and the completion mark.
     expect(stepIndex).toBe(9);
   });
+});
+
+test('a long list rewrites each bucket about once, not once a batch', async () => {
+  const harness = createHarness();
+  harness.cacheWeek({ routine: listTexts('Field', 30 * BATCH_QUERY_COUNT) });
+  const setValue = jest.spyOn(harness.store, 'set');
+  await harness.runTask();
+
+  expect(setValue.mock.calls.length).toBeLessThan(2 * GEOCODE_BUCKET_COUNT);
 });

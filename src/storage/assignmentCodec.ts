@@ -7,6 +7,7 @@ import { CATEGORIES } from '@/lib/permits/category';
 import { sumScoreParts } from '@/lib/scoring/score';
 import { MINUTE_MS } from '@/lib/time/duration';
 import type { IsoDate } from '@/lib/time/isoDate';
+import type { TimeSlicer } from '@/utils/timeSlicer';
 
 /**
  * The stored form of a list of assignments. A day repeats most of its values, so each distinct
@@ -53,7 +54,10 @@ function getEntry<Entry>(table: Entry[], index: number): Entry {
   return entry;
 }
 
-export function encodeAssignments(assignments: Assignment[]): EncodedList {
+export async function encodeAssignments(
+  assignments: Assignment[],
+  slicer: TimeSlicer,
+): Promise<EncodedList> {
   const list: EncodedList = {
     events: [],
     locations: [],
@@ -69,7 +73,7 @@ export function encodeAssignments(assignments: Assignment[]): EncodedList {
   const indexTimes = ({ startMs, endMs }: EventTimes): number =>
     indexMinutes([startMs / MINUTE_MS, endMs === null ? null : (endMs - startMs) / MINUTE_MS]);
 
-  assignments.forEach((assignment, rowIndex) => {
+  await slicer.forEachItem(assignments, (assignment, rowIndex) => {
     const { name, category, eventType, agency, closureType, aliasIds } = assignment;
     const { borough, locationText, locationLabel, facilityIds, relatedPermits } = assignment;
     const { base, closure, duration, rarity } = assignment.scoreParts;

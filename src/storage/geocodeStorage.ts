@@ -113,7 +113,7 @@ export function createGeocodeStorage(store: KeyValueStore): GeocodeStorage {
       if (bucket.size < previousSize) writeBucket(bucketIndex);
     },
     completedFetchMs: createStoredValue(store, {
-      key: `${STORAGE_KEYS.geocodeResult}completedFetch`,
+      key: STORAGE_KEYS.geocodeCompletedFetch,
       schema: z.nullable(z.number()),
       defaultValue: null,
     }),

@@ -5,6 +5,7 @@ import type { RankedDay } from '@/lib/ranking/rankDay';
 import type { IsoDate } from '@/lib/time/isoDate';
 import type { KeyValueStore } from '@/services/keyValueStore/keyValueStore';
 import type { Observable } from '@/utils/observable';
+import { createTimeSlicer } from '@/utils/timeSlicer';
 
 import { createListSchema, encodeAssignments } from './assignmentCodec';
 import { createNameHistoryStorage, type NameHistoryStorage } from './nameHistoryStorage';
@@ -26,11 +27,7 @@ export type PermitManifest = {
   hasCorruptList?: boolean;
 };
 
-/** A new generation of the cache. Readers see none of it before `commit`. */
-export type WeekWriter = {
-  writeDay: (date: IsoDate, day: RankedDay) => void;
-  commit: (refresh: Pick<PermitManifest, 'fetchedAtMs' | 'skippedRowCount'>) => void;
-};
+type Refresh = Pick<PermitManifest, 'fetchedAtMs' | 'skippedRowCount'>;
 
 export type PermitStorage = {
   /** Null before the first refresh. Changes once for each refresh, and on a corrupt list. */
@@ -38,11 +35,13 @@ export type PermitStorage = {
   /** In display order. Decoded at the first read; the same array until the manifest changes. */
   readListed: (date: IsoDate) => Assignment[];
   readRoutine: (date: IsoDate) => Assignment[];
-  beginWeek: () => WeekWriter;
+  /** Replaces the cache. Readers see none of `days` until all of them are stored. */
+  writeWeek: (days: RankedDay[], refresh: Refresh) => Promise<void>;
   nameHistory: NameHistoryStorage;
 };
 
-type ListKind = keyof RankedDay;
+const LIST_KINDS = ['listed', 'routine'] as const;
+type ListKind = (typeof LIST_KINDS)[number];
 
 const manifestSchema = z.object({
   generation: z.int(),
@@ -56,6 +55,19 @@ const manifestSchema = z.object({
 });
 
 const NO_ASSIGNMENTS: Assignment[] = [];
+
+/** Whether the cache is absent, corrupt, or from a refresh before `cutoffMs`. */
+export function isCacheStale(manifest: PermitManifest | null, cutoffMs: number): boolean {
+  return !manifest || manifest.hasCorruptList === true || manifest.fetchedAtMs < cutoffMs;
+}
+
+function summarizeDay({ listed, routine }: RankedDay): DaySummary {
+  return {
+    listedCount: listed.length,
+    routineCount: routine.length,
+    topScore: listed[0]?.score ?? null,
+  };
+}
 
 function getGenerationPrefix(generation: number): string {
   return `${STORAGE_KEYS.permitDay}${generation}:`;
@@ -103,40 +115,32 @@ export function createPermitStorage(store: KeyValueStore): PermitStorage {
     }
   }
 
-  function beginWeek(): WeekWriter {
+  async function writeWeek(days: RankedDay[], refresh: Refresh): Promise<void> {
+    const slicer = createTimeSlicer();
     const currentGeneration = manifest.read()?.generation ?? 0;
     const generation = currentGeneration + 1;
-    const days: Record<IsoDate, DaySummary> = {};
     // An interrupted refresh may have left keys behind.
     removeOtherGenerations(currentGeneration);
 
-    return {
-      writeDay(date, day) {
-        for (const kind of ['listed', 'routine'] as const) {
-          store.set(
-            getListKey(generation, date, kind),
-            JSON.stringify(encodeAssignments(day[kind])),
-          );
-        }
-        days[date] = {
-          listedCount: day.listed.length,
-          routineCount: day.routine.length,
-          topScore: day.listed[0]?.score ?? null,
-        };
-      },
-      commit(refresh) {
-        listByKey.clear();
-        manifest.write({ ...refresh, generation, days });
-        removeOtherGenerations(generation);
-      },
-    };
+    for (const day of days) {
+      for (const kind of LIST_KINDS) {
+        const encodedList = await encodeAssignments(day[kind], slicer);
+        store.set(getListKey(generation, day.date, kind), JSON.stringify(encodedList));
+        await slicer.yieldIfDue();
+      }
+    }
+
+    const summaries = Object.fromEntries(days.map((day) => [day.date, summarizeDay(day)]));
+    listByKey.clear();
+    manifest.write({ ...refresh, generation, days: summaries });
+    removeOtherGenerations(generation);
   }
 
   return {
     manifest,
     readListed: (date) => readList(date, 'listed'),
     readRoutine: (date) => readList(date, 'routine'),
-    beginWeek,
+    writeWeek,
     nameHistory: createNameHistoryStorage(store),
   };
 }

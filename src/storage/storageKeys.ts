@@ -5,6 +5,7 @@ export const STORAGE_KEYS = {
   permitDay: 'permitDay:',
   nameHistory: 'nameHistory',
   geocodeResult: 'geocodeResult:',
+  geocodeCompletedFetch: 'geocodeResult:completedFetch',
   planItem: 'planItem:',
   settings: 'settings',
   entitlement: 'entitlement',

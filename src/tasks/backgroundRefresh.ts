@@ -4,6 +4,7 @@ import { defineTask } from 'expo-task-manager';
 import { addDays } from '@/lib/time/isoDate';
 import { getEpochMs, getIsoDate } from '@/lib/time/newYorkTime';
 import type { Services } from '@/services/services';
+import { isCacheStale } from '@/storage/permitStorage';
 
 import { getRuntime, type Runtime } from './runtime';
 
@@ -14,14 +15,12 @@ const DAILY_REFRESH_MINUTE_OF_DAY = 6 * 60;
 const MINIMUM_INTERVAL_MINUTES = 45;
 
 function isDailyRefreshDue({ services, storage }: Runtime): boolean {
-  const manifest = storage.permits.manifest.read();
-  if (!manifest || manifest.hasCorruptList) return true;
-
   const nowMs = services.clock.getNowMs();
   const today = getIsoDate(nowMs);
   const isBeforeRefreshTime = nowMs < getEpochMs(today, DAILY_REFRESH_MINUTE_OF_DAY);
   const refreshDate = isBeforeRefreshTime ? addDays(today, -1) : today;
-  return manifest.fetchedAtMs < getEpochMs(refreshDate, DAILY_REFRESH_MINUTE_OF_DAY);
+  const cutoffMs = getEpochMs(refreshDate, DAILY_REFRESH_MINUTE_OF_DAY);
+  return isCacheStale(storage.permits.manifest.read(), cutoffMs);
 }
 
 async function runBackgroundRefresh(runtime: Runtime): Promise<BackgroundTaskResult> {

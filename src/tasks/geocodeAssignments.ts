@@ -29,7 +29,7 @@ function isGeocodeDue(geocode: Geocode, nowMs: number): boolean {
 async function geocodeQueries(run: Run, queries: GeocodeQuery[]): Promise<void> {
   const { services, storage, nowMs, slicer, usedLocationIds } = run;
   const dueQueries: GeocodeQuery[] = [];
-  await slicer.mapItems(queries, (query) => {
+  await slicer.forEachItem(queries, (query) => {
     const locationId = getLocationId(query);
     if (usedLocationIds.has(locationId)) return;
     usedLocationIds.add(locationId);
@@ -55,7 +55,7 @@ async function pruneGeocodes({ storage, nowMs, slicer, usedLocationIds }: Run): 
   for (const { assignment } of storage.plan.read()) usedLocationIds.add(getLocationId(assignment));
 
   const bucketIndexes = Array.from({ length: GEOCODE_BUCKET_COUNT }, (_, index) => index);
-  await slicer.mapItems(bucketIndexes, (bucketIndex) =>
+  await slicer.forEachItem(bucketIndexes, (bucketIndex) =>
     storage.geocodes.pruneBucket(bucketIndex, usedLocationIds, nowMs - RETENTION_MS),
   );
 }

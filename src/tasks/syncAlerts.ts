@@ -13,7 +13,10 @@ function listCachedDates({ services, storage }: TaskContext): IsoDate[] {
 
 /** Storage keeps the decoded lists, so only the first run after a launch or a refresh yields. */
 async function decodeWeek(context: TaskContext): Promise<void> {
-  await createTimeSlicer().mapItems(listCachedDates(context), context.storage.permits.readListed);
+  await createTimeSlicer().forEachItem(
+    listCachedDates(context),
+    context.storage.permits.readListed,
+  );
 }
 
 function readAlertInputs(context: TaskContext, nowMs: number): AlertInputs {

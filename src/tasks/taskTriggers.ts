@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@/lib/time/duration';
 import { getIsoDate } from '@/lib/time/newYorkTime';
+import { isCacheStale } from '@/storage/permitStorage';
 import type { Unsubscribe } from '@/utils/observable';
 
 import type { Runtime } from './runtime';
@@ -7,14 +8,12 @@ import type { Runtime } from './runtime';
 const CACHE_MAX_AGE_MS = 6 * HOUR_MS;
 
 /** A cache from an earlier date lacks the week's last day, whatever its age. */
-function isCacheStale({ services, storage }: Runtime): boolean {
+function isRefreshDue({ services, storage }: Runtime): boolean {
   const manifest = storage.permits.manifest.read();
-  if (!manifest || manifest.hasCorruptList) return true;
-
   const nowMs = services.clock.getNowMs();
   return (
-    nowMs - manifest.fetchedAtMs > CACHE_MAX_AGE_MS ||
-    getIsoDate(manifest.fetchedAtMs) !== getIsoDate(nowMs)
+    isCacheStale(manifest, nowMs - CACHE_MAX_AGE_MS) ||
+    (manifest !== null && getIsoDate(manifest.fetchedAtMs) !== getIsoDate(nowMs))
   );
 }
 
@@ -26,7 +25,7 @@ function startTasks(...tasks: (() => Promise<void>)[]): void {
 /** Runs whatever is due at launch, on return to the foreground, at midnight or on reconnecting. */
 export function startDueTasks(runtime: Runtime): void {
   const { tasks, refreshStatus } = runtime;
-  if (isCacheStale(runtime) || refreshStatus.read().hasFailed) startTasks(tasks.refreshPermits);
+  if (isRefreshDue(runtime) || refreshStatus.read().hasFailed) startTasks(tasks.refreshPermits);
   startTasks(tasks.geocodeAssignments, tasks.syncAlerts, tasks.refreshEntitlement);
 }
 

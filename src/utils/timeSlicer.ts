@@ -2,6 +2,8 @@
 export type TimeSlicer = {
   /** Yields to the event loop if the current slice is used up. */
   yieldIfDue: () => Promise<void>;
+  /** `Array.prototype.forEach`, over as many slices as it needs. */
+  forEachItem: <Item>(items: Item[], visit: (item: Item, index: number) => void) => Promise<void>;
   /** `Array.prototype.map`, over as many slices as it needs. */
   mapItems: <Item, Result>(items: Item[], transform: (item: Item) => Result) => Promise<Result[]>;
 };
@@ -20,16 +22,26 @@ export function createTimeSlicer(): TimeSlicer {
     sliceStartMs = performance.now();
   }
 
-  return {
-    yieldIfDue,
-    async mapItems(items, transform) {
-      const results = [];
-      for (const item of items) {
-        // An `await` for each item would cost more than most transforms.
-        if (isDue()) await yieldIfDue();
-        results.push(transform(item));
-      }
-      return results;
-    },
-  };
+  async function forEachItem<Item>(
+    items: Item[],
+    visit: (item: Item, index: number) => void,
+  ): Promise<void> {
+    let index = 0;
+    for (const item of items) {
+      // An `await` for each item would cost more than most visits.
+      if (isDue()) await yieldIfDue();
+      visit(item, index++);
+    }
+  }
+
+  async function mapItems<Item, Result>(
+    items: Item[],
+    transform: (item: Item) => Result,
+  ): Promise<Result[]> {
+    const results: Result[] = [];
+    await forEachItem(items, (item) => results.push(transform(item)));
+    return results;
+  }
+
+  return { yieldIfDue, forEachItem, mapItems };
 }

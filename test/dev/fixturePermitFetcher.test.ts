@@ -11,7 +11,7 @@ const clock = { getNowMs: () => NOW_MS, is24Hour: () => true };
 
 async function rankFixture() {
   const rows = await createFixturePermitFetcher(clock).fetchRows('2027-11-02');
-  return rankWeek(rows, NOW_MS).map((day) => day.listed);
+  return (await rankWeek(rows, NOW_MS)).days.map((day) => day.listed);
 }
 
 test("the fixture starts on New York's today", async () => {

@@ -21,6 +21,12 @@ export function installFakePortal(
   getFault: (requestIndex: number) => Answer | null | undefined = () => undefined,
 ) {
   const requests: { url: URL; headers: unknown }[] = [];
+  // Jest's fake timers do not drive the built-in timeout signal.
+  jest.spyOn(AbortSignal, 'timeout').mockImplementation((timeoutMs) => {
+    const controller = new AbortController();
+    setTimeout(() => controller.abort(), timeoutMs);
+    return controller.signal;
+  });
   jest.spyOn(globalThis, 'fetch').mockImplementation(async (input, init) => {
     const url = new URL(String(input));
     const fault = getFault(requests.push({ url, headers: init?.headers }) - 1);

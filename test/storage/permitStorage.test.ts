@@ -9,18 +9,19 @@ import { createMemoryStore } from '../fakes/memoryStore';
 
 const TODAY = '2027-06-13';
 const DATES = listWeekDates(TODAY);
-const DAYS = rankWeek(fixtureRows, getEpochMs(TODAY, 6 * 60));
 const TODAY_KEY = `permitDay:1:${TODAY}:listed`;
 
-function writeWeek(storage) {
-  const writer = storage.beginWeek();
-  DATES.forEach((date, index) => writer.writeDay(date, DAYS[index]));
-  writer.commit({ fetchedAtMs: 1, skippedRowCount: 0 });
+async function rankFixture() {
+  return (await rankWeek(fixtureRows, getEpochMs(TODAY, 6 * 60))).days;
 }
 
-function createFilledStore() {
+async function writeWeek(storage) {
+  await storage.writeWeek(await rankFixture(), { fetchedAtMs: 1, skippedRowCount: 0 });
+}
+
+async function createFilledStore() {
   const store = createMemoryStore();
-  writeWeek(createPermitStorage(store));
+  await writeWeek(createPermitStorage(store));
   return store;
 }
 
@@ -29,47 +30,48 @@ test('is empty before the first refresh', () => {
   expect([storage.manifest.read(), storage.readListed(TODAY)]).toEqual([null, []]);
 });
 
-test('reads back every assignment after a restart', () => {
-  const storage = createPermitStorage(createFilledStore());
+test('reads back every assignment after a restart', async () => {
+  const storage = createPermitStorage(await createFilledStore());
   const days = DATES.map((date) => ({
+    date,
     listed: storage.readListed(date),
     routine: storage.readRoutine(date),
   }));
-  expect(days).toEqual(DAYS);
+  expect(days).toEqual(await rankFixture());
 });
 
-test('summarizes each day in the manifest', () => {
-  const manifest = createPermitStorage(createFilledStore()).manifest.read();
+test('summarizes each day in the manifest', async () => {
+  const manifest = createPermitStorage(await createFilledStore()).manifest.read();
   expect(manifest?.days[TODAY]).toEqual({ listedCount: 12, routineCount: 5, topScore: 96 });
 });
 
-test("a day's list reads only the manifest and one more key", () => {
-  const store = createFilledStore();
+test("a day's list reads only the manifest and one more key", async () => {
+  const store = await createFilledStore();
   const getString = jest.spyOn(store, 'getString');
   createPermitStorage(store).readListed(TODAY);
   expect(getString.mock.calls).toEqual([['permitManifest'], [TODAY_KEY]]);
 });
 
-test('returns the same array until the next commit', () => {
-  const storage = createPermitStorage(createFilledStore());
+test('returns the same array until the next write', async () => {
+  const storage = createPermitStorage(await createFilledStore());
   const listed = storage.readListed(TODAY);
   expect(storage.readListed(TODAY)).toBe(listed);
-  writeWeek(storage);
+  await writeWeek(storage);
   expect(storage.readListed(TODAY)).not.toBe(listed);
 });
 
-test('a commit notifies subscribers once', () => {
+test('a write notifies subscribers once', async () => {
   const storage = createPermitStorage(createMemoryStore());
   const listener = jest.fn();
   storage.manifest.subscribe(listener);
-  writeWeek(storage);
+  await writeWeek(storage);
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test('a commit removes the previous generation and no other key', () => {
-  const store = createFilledStore();
+test('a write removes the previous generation and no other key', async () => {
+  const store = await createFilledStore();
   store.set('planItem:1', '{}');
-  writeWeek(createPermitStorage(store));
+  await writeWeek(createPermitStorage(store));
   const otherKeys = store.getAllKeys().filter((key) => !key.startsWith('permitDay:2:'));
   expect(otherKeys).toEqual(['permitManifest', 'planItem:1']);
 });
@@ -87,29 +89,33 @@ describe.each([
       ),
   ],
 ])('a list that is %s', (_, corruptStore) => {
-  function openCorruptStorage() {
-    const store = createFilledStore();
+  async function openCorruptStorage() {
+    const store = await createFilledStore();
     corruptStore(store);
     return createPermitStorage(store);
   }
 
-  test('reads as empty and leaves the other days', () => {
-    const storage = openCorruptStorage();
-    expect([storage.readListed(TODAY), storage.readListed(DATES[1])]).toEqual([[], DAYS[1].listed]);
+  test('reads as empty and leaves the other days', async () => {
+    const storage = await openCorruptStorage();
+    const [, tomorrow] = await rankFixture();
+    expect([storage.readListed(TODAY), storage.readListed(DATES[1])]).toEqual([
+      [],
+      tomorrow.listed,
+    ]);
   });
 
-  test('marks the manifest until the next commit', async () => {
-    const storage = openCorruptStorage();
+  test('marks the manifest until the next write', async () => {
+    const storage = await openCorruptStorage();
     storage.readListed(TODAY);
     await new Promise<void>((resolve) => storage.manifest.subscribe(resolve));
     expect(storage.manifest.read()?.hasCorruptList).toBe(true);
-    writeWeek(storage);
+    await writeWeek(storage);
     expect(storage.manifest.read()?.hasCorruptList).toBeUndefined();
   });
 });
 
-test('a corrupt manifest reads as no cache', () => {
-  const store = createFilledStore();
+test('a corrupt manifest reads as no cache', async () => {
+  const store = await createFilledStore();
   store.set('permitManifest', '{"days":');
   expect(createPermitStorage(store).manifest.read()).toBeNull();
 });

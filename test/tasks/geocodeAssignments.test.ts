@@ -45,22 +45,20 @@ function createHarness() {
         queries.map((query) => query.locationText),
       ),
     /** Replaces the cached week with `days`, which start today. */
-    cacheWeek(...days: DayTexts[]) {
-      const writer = storage.permits.beginWeek();
-      days.forEach(({ listed = [], routine = [] }, index) => {
-        writer.writeDay(addDays(getIsoDate(nowMs), index), {
-          listed: listed.map(buildLocation),
-          routine: routine.map(buildLocation),
-        });
-      });
-      writer.commit({ fetchedAtMs: nowMs, skippedRowCount: 0 });
+    async cacheWeek(...days: DayTexts[]) {
+      const rankedDays = days.map(({ listed = [], routine = [] }, index) => ({
+        date: addDays(getIsoDate(nowMs), index),
+        listed: listed.map(buildLocation),
+        routine: routine.map(buildLocation),
+      }));
+      await storage.permits.writeWeek(rankedDays, { fetchedAtMs: nowMs, skippedRowCount: 0 });
     },
   };
 }
 
 test('listed assignments go first, nearest day first, and each location is sent once', async () => {
   const harness = createHarness();
-  harness.cacheWeek(
+  await harness.cacheWeek(
     { listed: ['A', 'A'], routine: ['C', 'B'] },
     { listed: ['B', 'A'], routine: ['D'] },
   );
@@ -72,7 +70,7 @@ test('listed assignments go first, nearest day first, and each location is sent 
 test('a run that a refresh overtakes stops, so that the next run starts from today', async () => {
   const harness = createHarness();
   const overtakenRun = harness.runTask();
-  harness.cacheWeek({ listed: ['Today'] }, { listed: ['Tomorrow'] });
+  await harness.cacheWeek({ listed: ['Today'] }, { listed: ['Tomorrow'] });
   await overtakenRun;
   await harness.runTask();
 
@@ -81,7 +79,7 @@ test('a run that a refresh overtakes stops, so that the next run starts from tod
 
 test('a long day is sent in batches', async () => {
   const harness = createHarness();
-  harness.cacheWeek({ listed: listTexts('Park', BATCH_QUERY_COUNT + 1) });
+  await harness.cacheWeek({ listed: listTexts('Park', BATCH_QUERY_COUNT + 1) });
   await harness.runTask();
 
   expect(harness.geocodeLocations.mock.calls.map(([queries]) => queries.length)).toEqual([
@@ -92,11 +90,11 @@ test('a long day is sent in batches', async () => {
 
 test('a later refresh sends only unseen locations', async () => {
   const harness = createHarness();
-  harness.cacheWeek({ listed: ['A'] });
+  await harness.cacheWeek({ listed: ['A'] });
   await harness.runTask();
   harness.advanceDays(1);
   harness.relaunch();
-  harness.cacheWeek({ listed: ['A'], routine: ['B'] });
+  await harness.cacheWeek({ listed: ['A'], routine: ['B'] });
   await harness.runTask();
 
   expect(harness.listRequestedTexts()).toEqual(['A', 'B']);
@@ -104,7 +102,7 @@ test('a later refresh sends only unseen locations', async () => {
 
 test('a relaunch after a complete run does not decode the routine permits', async () => {
   const harness = createHarness();
-  harness.cacheWeek({ routine: ['A'] });
+  await harness.cacheWeek({ routine: ['A'] });
   await harness.runTask();
   const readRoutine = jest.spyOn(harness.relaunch().permits, 'readRoutine');
   await harness.runTask();
@@ -119,10 +117,10 @@ test.each([
   'after %i days, a location that was not found has been sent %i time(s)',
   async (dayCount, requestCount) => {
     const harness = createHarness();
-    harness.cacheWeek({ listed: ['Nowhere'] });
+    await harness.cacheWeek({ listed: ['Nowhere'] });
     await harness.runTask();
     harness.advanceDays(dayCount);
-    harness.cacheWeek({ listed: ['Nowhere'] });
+    await harness.cacheWeek({ listed: ['Nowhere'] });
     await harness.runTask();
 
     expect(harness.readGeocode('Nowhere').status).toBe('failed');
@@ -132,7 +130,7 @@ test.each([
 
 test('an unreachable server leaves locations pending', async () => {
   const harness = createHarness();
-  harness.cacheWeek({ listed: ['A'] });
+  await harness.cacheWeek({ listed: ['A'] });
   harness.geocodeLocations.mockRejectedValue(new Error('status 503'));
 
   await expect(harness.runTask()).rejects.toThrow('status 503');
@@ -143,10 +141,10 @@ test('a plan item stays geocoded long after its permit has left the cache', asyn
   const harness = createHarness();
   const assignment = buildLocation('Planned');
   harness.getStorage().plan.save({ id: '1', assignment, note: '', createdAtMs: 0 });
-  harness.cacheWeek({ listed: ['Planned', 'Unplanned'] });
+  await harness.cacheWeek({ listed: ['Planned', 'Unplanned'] });
   await harness.runTask();
   harness.advanceDays(100);
-  harness.cacheWeek({ listed: ['Later'] });
+  await harness.cacheWeek({ listed: ['Later'] });
   await harness.runTask();
   harness.relaunch();
 
@@ -160,7 +158,7 @@ test('the plan changes neither the requested locations nor their order', async (
     const assignment = buildLocation(text);
     harness.getStorage().plan.save({ id: text, assignment, note: '', createdAtMs: 0 });
   }
-  harness.cacheWeek({ listed: ['Street'], routine: ['Field A', 'Field B'] });
+  await harness.cacheWeek({ listed: ['Street'], routine: ['Field A', 'Field B'] });
   await harness.runTask();
 
   expect(harness.listRequestedTexts()).toEqual(['Street', 'Field A', 'Field B']);
@@ -170,7 +168,10 @@ test('storage stops growing over 400 days of new locations', async () => {
   const harness = createHarness();
   const storedLengths: number[] = [];
   for (let day = 100; day < 500; day += 1) {
-    harness.cacheWeek({ listed: listTexts(`Street ${day}`, 10), routine: listTexts('Field', 10) });
+    await harness.cacheWeek({
+      listed: listTexts(`Street ${day}`, 10),
+      routine: listTexts('Field', 10),
+    });
     await harness.runTask();
     harness.advanceDays(1);
     const keys = harness.store
@@ -188,10 +189,13 @@ describe('an interrupted run', () => {
   /** A cache with one result to keep, one to prune and four locations to geocode. */
   async function prepareHarness() {
     const harness = createHarness();
-    harness.cacheWeek({ listed: ['Kept', 'Expired'] });
+    await harness.cacheWeek({ listed: ['Kept', 'Expired'] });
     await harness.runTask();
     harness.advanceDays(100);
-    harness.cacheWeek({ listed: ['Kept', 'A', 'Nowhere'], routine: ['C'] }, { listed: ['B'] });
+    await harness.cacheWeek(
+      { listed: ['Kept', 'A', 'Nowhere'], routine: ['C'] },
+      { listed: ['B'] },
+    );
     return harness;
   }
 
@@ -238,7 +242,7 @@ describe('an interrupted run', () => {
 
 test('a long list rewrites each bucket about once, not once a batch', async () => {
   const harness = createHarness();
-  harness.cacheWeek({ routine: listTexts('Field', 30 * BATCH_QUERY_COUNT) });
+  await harness.cacheWeek({ routine: listTexts('Field', 30 * BATCH_QUERY_COUNT) });
   const setValue = jest.spyOn(harness.store, 'set');
   await harness.runTask();
 

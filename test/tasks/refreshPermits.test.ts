@@ -16,6 +16,7 @@ const OLD_ROWS = generateWeek(TODAY, 200, 1);
 const NEW_ROWS = generateWeek(TODAY, 200, 2);
 
 const getMorningMs = (date) => getEpochMs(date, 6 * 60);
+const rankDays = async (rows) => (await rankWeek(rows, getMorningMs(TODAY))).days;
 
 function refreshWithFetcher(store, permitFetcher, date = TODAY) {
   const clock = { getNowMs: () => getMorningMs(date), is24Hour: () => true };
@@ -38,6 +39,7 @@ async function createRefreshedStore(rows) {
 function readWeek(store) {
   const storage = createPermitStorage(store);
   return listWeekDates(TODAY).map((date) => ({
+    date,
     listed: storage.readListed(date),
     routine: storage.readRoutine(date),
   }));
@@ -49,7 +51,7 @@ afterEach(() => jest.useRealTimers());
 
 test('stores the same week as the rank command prints', async () => {
   const rows = generateWeek(TODAY, 2_000);
-  expect(readWeek(await createRefreshedStore(rows))).toEqual(rankWeek(rows, getMorningMs(TODAY)));
+  expect(readWeek(await createRefreshedStore(rows))).toEqual(await rankDays(rows));
 });
 
 test('skips and counts malformed rows', async () => {
@@ -99,7 +101,7 @@ test.each(Object.entries(PORTAL_FAULTS))('%s from the portal keeps the cache', a
 });
 
 describe('a refresh that is interrupted', () => {
-  /** 14 lists, the name history, the manifest, and the removal of 14 lists. */
+  /** The name history, 14 lists, the manifest, and the removal of 14 lists. */
   const WRITE_COUNT = 30;
   const MANIFEST_WRITE_INDEX = 15;
   const WRITE_INDEXES = Array.from({ length: WRITE_COUNT }, (_, index) => index);
@@ -121,7 +123,7 @@ describe('a refresh that is interrupted', () => {
   test.each(WRITE_INDEXES)('at write %i leaves one whole week', async (writeIndex) => {
     const expectedRows = writeIndex > MANIFEST_WRITE_INDEX ? NEW_ROWS : OLD_ROWS;
     const store = await interruptRefresh(writeIndex);
-    expect(readWeek(store)).toEqual(rankWeek(expectedRows, getMorningMs(TODAY)));
+    expect(readWeek(store)).toEqual(await rankDays(expectedRows));
   });
 
   test.each([7, MANIFEST_WRITE_INDEX, 20])(
@@ -129,7 +131,7 @@ describe('a refresh that is interrupted', () => {
     async (writeIndex) => {
       const store = await interruptRefresh(writeIndex);
       await refreshWithRows(store, NEW_ROWS);
-      expect(readWeek(store)).toEqual(rankWeek(NEW_ROWS, getMorningMs(TODAY)));
+      expect(readWeek(store)).toEqual(await rankDays(NEW_ROWS));
       expect(store.getAllKeys()).toHaveLength(16);
     },
   );

@@ -95,9 +95,10 @@ test('a refresh keeps the reminders', async () => {
 
 test('a refresh that drops the starred event keeps its reminder', async () => {
   const { storage, tasks, listIds } = await createSyncedApp();
-  const writer = storage.permits.beginWeek();
-  writer.writeDay('2027-06-14', { listed: [], routine: [] });
-  writer.commit({ fetchedAtMs: TEST_NOW_MS, skippedRowCount: 0 });
+  await storage.permits.writeWeek([{ date: '2027-06-14', listed: [], routine: [] }], {
+    fetchedAtMs: TEST_NOW_MS,
+    skippedRowCount: 0,
+  });
   await tasks.syncAlerts();
 
   expect(listIds('reminder')).toEqual([REMINDER_ID]);
@@ -156,9 +157,10 @@ describe('a delivered reminder does not fire again', () => {
   test('after a refresh merges its permit into another', async () => {
     const { storage, tasks, item, listIds } = await createAppAfterDelivery();
     const { date, id } = item.assignment;
-    const writer = storage.permits.beginWeek();
-    writer.writeDay(date, { listed: [buildAssignment({ date, aliasIds: [id] })], routine: [] });
-    writer.commit({ fetchedAtMs: TEST_NOW_MS, skippedRowCount: 0 });
+    await storage.permits.writeWeek(
+      [{ date, listed: [buildAssignment({ date, aliasIds: [id] })], routine: [] }],
+      { fetchedAtMs: TEST_NOW_MS, skippedRowCount: 0 },
+    );
     await tasks.syncAlerts();
 
     expect(listIds('reminder')).toEqual([]);

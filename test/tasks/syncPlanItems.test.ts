@@ -22,19 +22,20 @@ function createPlan(items: PlanItem[]) {
   const store = runtime.services.keyValueStore;
   items.forEach(runtime.storage.plan.save);
 
-  function writeCache(listed: Assignment[]) {
-    const writer = runtime.storage.permits.beginWeek();
-    writer.writeDay(first.date, { listed, routine: [] });
-    writer.commit({ fetchedAtMs: 0, skippedRowCount: 0 });
+  async function writeCache(listed: Assignment[]) {
+    await runtime.storage.permits.writeWeek([{ date: first.date, listed, routine: [] }], {
+      fetchedAtMs: 0,
+      skippedRowCount: 0,
+    });
   }
 
   return { runtime, store, writeCache, readStoredItems: () => createPlanStorage(store).read() };
 }
 
-test('the copy follows the cache and the starred times stay', () => {
+test('the copy follows the cache and the starred times stay', async () => {
   const { runtime, writeCache, readStoredItems } = createPlan([buildPlanItem(first)]);
   for (const hourCount of [1, 2]) {
-    writeCache([{ ...first, startMs: first.startMs + hourCount * HOUR_MS }]);
+    await writeCache([{ ...first, startMs: first.startMs + hourCount * HOUR_MS }]);
     syncPlanItems(runtime);
   }
 
@@ -46,26 +47,26 @@ test('the copy follows the cache and the starred times stay', () => {
   ]);
 });
 
-test('items whose permits disappear stay as they are', () => {
+test('items whose permits disappear stay as they are', async () => {
   const { runtime, writeCache, readStoredItems } = createPlan(twoItems);
-  writeCache([]);
+  await writeCache([]);
   syncPlanItems(runtime);
 
   expect(readStoredItems()).toEqual(twoItems);
 });
 
-test('items whose permits merge become one with both notes', () => {
+test('items whose permits merge become one with both notes', async () => {
   const { runtime, writeCache, readStoredItems } = createPlan(twoItems);
-  writeCache([merged]);
+  await writeCache([merged]);
   syncPlanItems(runtime);
 
   expect(readStoredItems()).toMatchObject([{ note: '35 mm\nNorth side' }]);
 });
 
 describe.each([0, 1, 2])('a merge interrupted after %i writes', (writeCount) => {
-  function interruptMerge() {
+  async function interruptMerge() {
     const plan = createPlan(twoItems);
-    plan.writeCache([merged]);
+    await plan.writeCache([merged]);
     const originalStore = { ...plan.store };
     let remainingCount = writeCount;
     function failWhenDue() {
@@ -83,16 +84,16 @@ describe.each([0, 1, 2])('a merge interrupted after %i writes', (writeCount) => 
     return plan;
   }
 
-  test('loses no note', () => {
-    const lines = interruptMerge()
+  test('loses no note', async () => {
+    const lines = (await interruptMerge())
       .readStoredItems()
       .flatMap((item) => item.note.split('\n'));
 
     expect(new Set(lines)).toEqual(new Set(['35 mm', 'North side']));
   });
 
-  test('is completed by the next run', () => {
-    const { runtime, readStoredItems } = interruptMerge();
+  test('is completed by the next run', async () => {
+    const { runtime, readStoredItems } = await interruptMerge();
     syncPlanItems(runtime);
 
     expect(readStoredItems()).toMatchObject([{ note: '35 mm\nNorth side' }]);

@@ -1,4 +1,3 @@
-import { HOUR_MS } from '@/lib/time/duration';
 import { formatShortDate } from '@/lib/time/formatDate';
 import { formatTime } from '@/lib/time/formatTime';
 import { addDays, type IsoDate } from '@/lib/time/isoDate';
@@ -10,7 +9,7 @@ import type { Assignment, EventTimes } from './assignment';
 export type EventPhase = 'upcoming' | 'running' | 'started' | 'ended';
 
 /** A time before 05:00 still belongs to the previous date's night. */
-const NIGHT_END_MS = 5 * HOUR_MS;
+export const NIGHT_END_MINUTE = 5 * 60;
 
 export function getEventPhase(
   { date, startMs, endMs }: Pick<Assignment, 'date' | 'startMs' | 'endMs'>,
@@ -22,9 +21,24 @@ export function getEventPhase(
   return nowMs < endMs ? 'running' : 'ended';
 }
 
+/**
+ * An event from the night before is on its last date's list only until it ends. Returns
+ * `assignments` itself when none has ended.
+ */
+export function omitEndedOvernight(assignments: Assignment[], nowMs: number): Assignment[] {
+  const currentAssignments = assignments.filter(
+    ({ date, startMs, endMs }) =>
+      endMs === null ||
+      endMs > nowMs ||
+      startMs >= getEpochMs(date, 0) ||
+      endMs >= getEpochMs(date, NIGHT_END_MINUTE),
+  );
+  return currentAssignments.length < assignments.length ? currentAssignments : assignments;
+}
+
 /** Whether a bare clock time is enough to identify the instant in a list of `date`. */
 export function isWithinDay(epochMs: number, date: IsoDate): boolean {
-  return epochMs >= getEpochMs(date, 0) && epochMs < getEpochMs(addDays(date, 1), 0) + NIGHT_END_MS;
+  return epochMs >= getEpochMs(date, 0) && epochMs < getEpochMs(addDays(date, 1), NIGHT_END_MINUTE);
 }
 
 /** "12:00 PM – 8:30 PM", "from 12:00 PM", or "Jun 27, 9:00 AM – Jun 28, 6:00 PM". */

@@ -1,18 +1,16 @@
+import { NIGHT_END_MINUTE } from '@/lib/permits/eventTiming';
 import type { Permit } from '@/lib/permits/permit';
 import type { IsoDate } from '@/lib/time/isoDate';
 import { getEpochMs } from '@/lib/time/newYorkTime';
 
-import type { EditedPermit } from './editedPermit';
-
-/** A permit from an earlier date that ends before this minute belongs to the night before. */
-const NIGHT_END_MINUTE = 5 * 60;
+import type { ClassifiedPermit } from './classifiedPermit';
 
 /** The permits to list on `date`, one for each `sourceId`. */
 export function selectDayPermits(
-  permits: EditedPermit[],
+  permits: ClassifiedPermit[],
   date: IsoDate,
   nowMs: number,
-): EditedPermit[] {
+): ClassifiedPermit[] {
   const dayStartMs = getEpochMs(date, 0);
   const nightEndMs = getEpochMs(date, NIGHT_END_MINUTE);
 
@@ -22,12 +20,12 @@ export function selectDayPermits(
   }
 
   // When a permit has a row for this date and one that continues into it, the later one is kept.
-  const permitById = new Map<string, EditedPermit>();
-  for (const edited of permits) {
-    const { permit } = edited;
+  const permitById = new Map<string, ClassifiedPermit>();
+  for (const classified of permits) {
+    const { permit } = classified;
     if (permit.startDate !== date && !continuesOnDate(permit)) continue;
     const otherStartMs = permitById.get(permit.sourceId)?.permit.startMs ?? -Infinity;
-    if (permit.startMs > otherStartMs) permitById.set(permit.sourceId, edited);
+    if (permit.startMs > otherStartMs) permitById.set(permit.sourceId, classified);
   }
   return [...permitById.values()];
 }

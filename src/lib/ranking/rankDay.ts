@@ -6,35 +6,36 @@ import type { Permit } from '@/lib/permits/permit';
 import type { RarityIndex } from '@/lib/scoring/nameHistory';
 import { computeScoreParts, sumScoreParts } from '@/lib/scoring/score';
 import type { IsoDate } from '@/lib/time/isoDate';
+import type { TimeSlicer } from '@/utils/timeSlicer';
 
+import type { ClassifiedPermit } from './classifiedPermit';
 import { selectDayPermits } from './dayPermits';
-import type { EditedPermit } from './editedPermit';
 
-export type PermitWeek = { permits: EditedPermit[]; rarityIndex: RarityIndex; nowMs: number };
+type PermitWeek = { permits: ClassifiedPermit[]; rarityIndex: RarityIndex; nowMs: number };
 
 /** Both lists are in display order. */
-export type RankedDay = { listed: Assignment[]; routine: Assignment[] };
+export type RankedDay = { date: IsoDate; listed: Assignment[]; routine: Assignment[] };
 
 type Candidate = { permit: Permit; assignment: Assignment; goldenMinutes: number };
 
-function buildAssignment(edited: EditedPermit, date: IsoDate, isRare: boolean): Assignment {
-  const { permit, category } = edited;
+function buildAssignment(classified: ClassifiedPermit, date: IsoDate, isRare: boolean): Assignment {
+  const { permit, category } = classified;
   const scoreParts = computeScoreParts(permit, category, isRare);
   return {
     id: buildAssignmentId(permit.sourceId, date),
     sourceId: permit.sourceId,
     aliasIds: [],
     date,
-    name: edited.displayName,
+    name: classified.displayName,
     category,
     score: sumScoreParts(scoreParts),
     scoreParts,
-    isRoutine: edited.isRoutine,
+    isRoutine: classified.isRoutine,
     eventType: permit.eventType.text,
     agency: permit.agency.text,
     borough: permit.borough,
     locationText: permit.location.text,
-    locationLabel: edited.locationLabel,
+    locationLabel: classified.locationLabel,
     facilityIds: permit.facilityIds,
     closureType: permit.closureType?.text ?? null,
     relatedPermits: [],
@@ -55,18 +56,21 @@ function compareCandidates(first: Candidate, second: Candidate): number {
 }
 
 /** Merges duplicates, and folds the further permits of an event, into the earliest candidate. */
-function combineCandidates(candidates: Candidate[]): Assignment[] {
+async function combineCandidates(
+  candidates: Candidate[],
+  slicer: TimeSlicer,
+): Promise<Assignment[]> {
   const assignments: Assignment[] = [];
   const assignmentByDuplicateKey = new Map<string, Assignment>();
   const assignmentByEventKey = new Map<string, Assignment>();
 
-  for (const { permit, assignment } of candidates) {
+  await slicer.forEachItem(candidates, ({ permit, assignment }) => {
     const eventKey = `${permit.borough}|${permit.name.key}`;
     const duplicateKey = `${eventKey}|${permit.location.key}|${permit.startMs}`;
     const original = assignmentByDuplicateKey.get(duplicateKey);
     if (original) {
       original.aliasIds.push(assignment.id);
-      continue;
+      return;
     }
 
     const isFoldable = !assignment.isRoutine && !isGenericName(permit.name.key);
@@ -80,19 +84,28 @@ function combineCandidates(candidates: Candidate[]): Assignment[] {
       if (isFoldable) assignmentByEventKey.set(eventKey, assignment);
       assignments.push(assignment);
     }
-  }
+  });
   return assignments;
 }
 
-export function rankDay({ permits, rarityIndex, nowMs }: PermitWeek, date: IsoDate): RankedDay {
+export async function rankDay(
+  { permits, rarityIndex, nowMs }: PermitWeek,
+  date: IsoDate,
+  slicer: TimeSlicer,
+): Promise<RankedDay> {
   const light = computeLightTimes(date);
-  const candidates = selectDayPermits(permits, date, nowMs).map((edited) => ({
-    permit: edited.permit,
-    assignment: buildAssignment(edited, date, rarityIndex.isRare(edited.permit)),
-    goldenMinutes: countGoldenMinutes(edited.permit, light),
-  }));
-  const assignments = combineCandidates(candidates.sort(compareCandidates));
+  const candidates = await slicer.mapItems(
+    selectDayPermits(permits, date, nowMs),
+    (classified) => ({
+      permit: classified.permit,
+      assignment: buildAssignment(classified, date, rarityIndex.isRare(classified.permit)),
+      goldenMinutes: countGoldenMinutes(classified.permit, light),
+    }),
+  );
+  await slicer.yieldIfDue();
+  const assignments = await combineCandidates(candidates.sort(compareCandidates), slicer);
   return {
+    date,
     listed: assignments.filter((assignment) => !assignment.isRoutine),
     routine: assignments.filter((assignment) => assignment.isRoutine),
   };

@@ -38,17 +38,11 @@ function buildPageQuery(firstDate: IsoDate, offset: number): string {
 }
 
 async function fetchPage(url: string, headers: Record<string, string>): Promise<unknown[]> {
-  const controller = new AbortController();
-  const timeoutId = setTimeout(() => controller.abort(), TIMEOUT_MS);
-  try {
-    const response = await fetch(url, { headers, signal: controller.signal });
-    if (response.status !== 200) throw new PortalStatusError(response.status);
-    const body: unknown = await response.json();
-    if (!Array.isArray(body)) throw new Error('The permit portal response is not a JSON array');
-    return body;
-  } finally {
-    clearTimeout(timeoutId);
-  }
+  const response = await fetch(url, { headers, signal: AbortSignal.timeout(TIMEOUT_MS) });
+  if (response.status !== 200) throw new PortalStatusError(response.status);
+  const body: unknown = await response.json();
+  if (!Array.isArray(body)) throw new Error('The permit portal response is not a JSON array');
+  return body;
 }
 
 export function createSocrataPermitFetcher({ baseUrl, appToken }: SocrataOptions): PermitFetcher {

@@ -1,9 +1,11 @@
-import { createRowEditor } from '@/lib/ranking/editedPermit';
+import { createRowClassifier } from '@/lib/ranking/classifiedPermit';
 
 import { buildPortalRow } from '../../fakes/buildPortalRow';
 
 function classify(eventType, name, fields = {}) {
-  return createRowEditor()(buildPortalRow({ event_type: eventType, event_name: name, ...fields }));
+  return createRowClassifier()(
+    buildPortalRow({ event_type: eventType, event_name: name, ...fields }),
+  );
 }
 
 test.each([

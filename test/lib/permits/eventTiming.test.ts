@@ -1,4 +1,6 @@
-import { formatEventTimes, getEventPhase } from '@/lib/permits/eventTiming';
+import { formatEventTimes, getEventPhase, omitEndedOvernight } from '@/lib/permits/eventTiming';
+
+import { buildAssignment } from '../../fakes/buildAssignment';
 
 function buildTimes(start: string, end: string | null) {
   const parseTime = (time: string) => Date.parse(`2027-06-${time}-04:00`);
@@ -33,4 +35,16 @@ test('a later date of a running multi-day event is upcoming', () => {
   const assignment = { date: '2027-06-15', ...buildTimes('12T09:00', '15T18:00') };
 
   expect(getEventPhase(assignment, Date.parse('2027-06-13T12:00-04:00'))).toBe('upcoming');
+});
+
+test.each([
+  ['12T22:00', '13T02:00', '13T01:59', 1],
+  ['12T22:00', '13T02:00', '13T02:00', 0],
+  ['12T22:00', '13T05:00', '13T06:00', 1],
+  ['13T00:00', '13T02:00', '13T06:00', 1],
+])('an event from %s to %s, at %s, leaves %i on the 13th', (start, end, now, expectedCount) => {
+  const assignments = [buildAssignment(buildTimes(start, end))];
+  expect(omitEndedOvernight(assignments, buildTimes(now, null).startMs)).toHaveLength(
+    expectedCount,
+  );
 });

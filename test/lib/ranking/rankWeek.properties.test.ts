@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createRowEditor } from '@/lib/ranking/editedPermit';
+import { createRowClassifier } from '@/lib/ranking/classifiedPermit';
 import { rankWeek } from '@/lib/ranking/rankWeek';
 import { getEpochMs } from '@/lib/time/newYorkTime';
 
@@ -13,15 +13,14 @@ const NOW_MS = getEpochMs('2027-06-13', 6 * 60);
 const FIELD_NAMES = Object.keys(buildPortalRow());
 const TEXT_FIELD_NAMES = FIELD_NAMES.filter((name) => !name.endsWith('_time'));
 
-function summarizeRanking(rows) {
-  return rankWeek(rows, NOW_MS)
+async function summarizeRanking(rows) {
+  const { days } = await rankWeek(rows, NOW_MS);
+  return days
     .flatMap((day) => [...day.listed, ...day.routine])
     .map(({ id, category, score, isRoutine, aliasIds }) =>
       [id, category, score, isRoutine, aliasIds].join(),
     );
 }
-
-const CLEAN_RANKING = summarizeRanking(fixtureRows);
 
 const editTexts = (editText) => (row) => ({
   ...row,
@@ -44,9 +43,9 @@ test.each(Object.entries(ROW_EDITS))('rows with %s rank like clean rows', async 
     maxLength: fixtureRows.length,
   });
   await fc.assert(
-    fc.property(selections, (isEdited) => {
+    fc.asyncProperty(selections, async (isEdited) => {
       const rows = fixtureRows.map((row, index) => (isEdited[index] ? editRow(row) : row));
-      expect(summarizeRanking(rows)).toEqual(CLEAN_RANKING);
+      expect(await summarizeRanking(rows)).toEqual(await summarizeRanking(fixtureRows));
     }),
     { numRuns: 20 },
   );
@@ -54,17 +53,22 @@ test.each(Object.entries(ROW_EDITS))('rows with %s rank like clean rows', async 
 
 test('the order of the rows does not change the ranking', async () => {
   await fc.assert(
-    fc.property(fc.shuffledSubarray(fixtureRows, { minLength: fixtureRows.length }), (rows) => {
-      expect(summarizeRanking(rows)).toEqual(CLEAN_RANKING);
-    }),
+    fc.asyncProperty(
+      fc.shuffledSubarray(fixtureRows, { minLength: fixtureRows.length }),
+      async (rows) => {
+        expect(await summarizeRanking(rows)).toEqual(await summarizeRanking(fixtureRows));
+      },
+    ),
     { numRuns: 20 },
   );
 });
 
 test('arbitrary JSON among the rows does not change the ranking', async () => {
   await fc.assert(
-    fc.property(fc.array(fc.jsonValue()), (values) => {
-      expect(summarizeRanking([...values, ...fixtureRows])).toEqual(CLEAN_RANKING);
+    fc.asyncProperty(fc.array(fc.jsonValue()), async (values) => {
+      expect(await summarizeRanking([...values, ...fixtureRows])).toEqual(
+        await summarizeRanking(fixtureRows),
+      );
     }),
     { numRuns: 20 },
   );
@@ -72,11 +76,14 @@ test('arbitrary JSON among the rows does not change the ranking', async () => {
 
 test('any value in any field gives a score from 0 to 100 or no assignment', async () => {
   await fc.assert(
-    fc.property(fc.dictionary(fc.constantFrom(...FIELD_NAMES), fc.jsonValue()), (fields) => {
-      const [{ listed, routine }] = rankWeek([buildPortalRow(fields)], NOW_MS);
-      const scores = [...listed, ...routine].map(({ score }) => score);
-      expect(scores.filter((score) => !(score >= 0 && score <= 100))).toEqual([]);
-    }),
+    fc.asyncProperty(
+      fc.dictionary(fc.constantFrom(...FIELD_NAMES), fc.jsonValue()),
+      async (fields) => {
+        const [{ listed, routine }] = (await rankWeek([buildPortalRow(fields)], NOW_MS)).days;
+        const scores = [...listed, ...routine].map(({ score }) => score);
+        expect(scores.filter((score) => !(score >= 0 && score <= 100))).toEqual([]);
+      },
+    ),
     { numRuns: 300 },
   );
 });
@@ -100,9 +107,11 @@ test('any text gives a name and a location label without padding', async () => {
     .map((parts) => parts.join(''));
   await fc.assert(
     fc.property(texts, (text) => {
-      const edited = createRowEditor()(buildPortalRow({ event_name: text, event_location: text }));
-      expect(edited?.displayName).toMatch(/^\S+( \S+)*$/);
-      expect(edited?.locationLabel).toMatch(/^\S+( \S+)*$/);
+      const classified = createRowClassifier()(
+        buildPortalRow({ event_name: text, event_location: text }),
+      );
+      expect(classified?.displayName).toMatch(/^\S+( \S+)*$/);
+      expect(classified?.locationLabel).toMatch(/^\S+( \S+)*$/);
     }),
     { numRuns: 3_000 },
   );

@@ -6,14 +6,14 @@ import { createLocationLabeler } from '@/lib/text/locationLabel';
 import { memoize } from '@/utils/memoize';
 
 /** A permit with everything that depends on neither the date nor the other permits. */
-export type EditedPermit = Classification & {
+export type ClassifiedPermit = Classification & {
   permit: Permit;
   displayName: string;
   locationLabel: string;
 };
 
 /** Returns a function that parses, classifies and labels a portal row; null if it is malformed. */
-export function createRowEditor(): (row: unknown) => EditedPermit | null {
+export function createRowClassifier(): (row: unknown) => ClassifiedPermit | null {
   const parseRow = createRowParser();
   const classifyPermit = createClassifier();
   const getDisplayName = memoize(formatEventName);

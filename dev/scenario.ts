@@ -1,3 +1,4 @@
+import { PLANS } from '@/lib/entitlement/product';
 import { DAY_MS } from '@/lib/time/duration';
 import { getEpochMs } from '@/lib/time/newYorkTime';
 import type { Clock } from '@/services/clock/clock';
@@ -5,12 +6,13 @@ import type { Services } from '@/services/services';
 import { openAppStorage } from '@/storage/appStorage';
 import { createObservable } from '@/utils/observable';
 
+import { FAKE_POSITION } from '../test/fakes/fakeLocation';
+
 // A scenario is a query string that selects a state to start in; docs/development.md lists them.
 
 const DEV_SERVER_PORT = 8000;
 const WALL_STREET_HOME = {
-  lat: 40.7069,
-  lon: -74.0113,
+  ...FAKE_POSITION,
   source: 'address',
   label: 'Wall St',
 } as const;
@@ -39,7 +41,7 @@ function seedStorage(scenario: URLSearchParams, { keyValueStore, clock }: Servic
   if (scenario.has('pro')) {
     entitlement.write({
       pro: true,
-      productId: 'sidelight.pro.monthly',
+      productId: PLANS.monthly.productId,
       expiresAtMs: clock.getNowMs() + 30 * DAY_MS,
       checkedAtMs: clock.getNowMs(),
     });

@@ -3,9 +3,10 @@ import { useState } from 'react';
 
 import { permitReaderAtom } from '@/atoms/permitAtoms';
 import { planItemsAtom } from '@/atoms/planAtoms';
-import { type Assignment, hasAssignmentId } from '@/lib/permits/assignment';
+import type { Assignment } from '@/lib/permits/assignment';
 import { findCachedAssignment, findCurrentAssignment } from '@/lib/plan/currentAssignment';
 import type { AssignmentRouteParams } from '@/lib/routes';
+import { hasId } from '@/utils/hasId';
 
 /**
  * The cached assignment, or the plan's copy when the cache no longer has it. The last result is
@@ -15,7 +16,7 @@ export function useAssignment({ id, date }: AssignmentRouteParams): Assignment |
   const permits = useAtomValue(permitReaderAtom);
   const planItems = useAtomValue(planItemsAtom);
 
-  const isMatch = (assignment: Assignment): boolean => hasAssignmentId(assignment, id);
+  const isMatch = (assignment: Assignment): boolean => hasId(assignment, id);
   const planItem = planItems.find((item) => isMatch(item.assignment));
   const assignment =
     findCachedAssignment(permits, date, isMatch) ??

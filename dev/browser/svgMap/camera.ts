@@ -12,7 +12,7 @@ const KM_PER_LAT = 111.2;
 const KM_PER_LON = KM_PER_LAT * Math.cos(toRadians(CITY_CENTER.lat));
 
 /** Kilometres east and south of the city centre. */
-export function projectToKm({ lat, lon }: Coordinates): Point {
+function projectToKm({ lat, lon }: Coordinates): Point {
   return { x: (lon - CITY_CENTER.lon) * KM_PER_LON, y: (CITY_CENTER.lat - lat) * KM_PER_LAT };
 }
 

@@ -12,10 +12,10 @@ type AlertText = Pick<Alert, 'title' | 'body'>;
 
 const BRIEF_ASSIGNMENT_COUNT = 3;
 
-function describeTimeAndPlace(assignment: Assignment, is24Hour: boolean): string {
+function describeTimeAndLocation(assignment: Assignment, is24Hour: boolean): string {
   const { date, locationLabel, borough } = assignment;
-  const place = [locationLabel, BOROUGH_LABELS[borough]].filter(Boolean).join(', ');
-  return `${formatEventTimes(assignment, date, is24Hour)} · ${place}`;
+  const location = [locationLabel, BOROUGH_LABELS[borough]].filter(Boolean).join(', ');
+  return `${formatEventTimes(assignment, date, is24Hour)} · ${location}`;
 }
 
 /** `assignments` is one day's list in display order. */
@@ -36,7 +36,7 @@ export function buildReminderText(
 ): AlertText {
   const lines = [
     isUnlisted && 'No longer listed by the city.',
-    describeTimeAndPlace(assignment, is24Hour),
+    describeTimeAndLocation(assignment, is24Hour),
     note,
   ];
   return { title: `Tomorrow: ${assignment.name}`, body: lines.filter(Boolean).join('\n') };
@@ -50,6 +50,6 @@ export function buildHighAlertText(
   const distance = distanceKm === null ? '' : ` · ${formatDistance(distanceKm)} from home`;
   return {
     title: `Top tier at ${formatTime(assignment.startMs, is24Hour)}: ${assignment.name}`,
-    body: `${describeTimeAndPlace(assignment, is24Hour)}\nScore ${assignment.score}${distance}`,
+    body: `${describeTimeAndLocation(assignment, is24Hour)}\nScore ${assignment.score}${distance}`,
   };
 }

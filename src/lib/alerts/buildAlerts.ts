@@ -2,6 +2,7 @@ import { type Entitlement, isProAt } from '@/lib/entitlement/entitlement';
 import { computeDistanceKm } from '@/lib/geo/distance';
 import { type Geocode, getGeocodedPoint, type LocationKey } from '@/lib/geo/geocode';
 import type { Assignment } from '@/lib/permits/assignment';
+import { omitEndedOvernight } from '@/lib/permits/eventTiming';
 import { findCurrentAssignment, type PermitReader } from '@/lib/plan/currentAssignment';
 import type { PlanItem } from '@/lib/plan/planItem';
 import { BAND_MIN_SCORES } from '@/lib/scoring/impactBand';
@@ -38,14 +39,15 @@ function identifyAlert(
 }
 
 function buildBrief(date: IsoDate, { permits, settings, is24Hour }: AlertInputs): Alert | null {
-  const assignments = permits.readListed(date);
+  const fireAtMs = getEpochMs(date, settings.briefMinuteOfDay);
+  const assignments = omitEndedOvernight(permits.readListed(date), fireAtMs);
   if (assignments.length === 0) return null;
   return {
     kind: 'brief',
     id: `brief:${date}`,
     aliasIds: [],
     target: { date },
-    fireAtMs: getEpochMs(date, settings.briefMinuteOfDay),
+    fireAtMs,
     ...buildBriefText(assignments, is24Hour),
   };
 }

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@/lib/time/duration';
+import { hasId } from '@/utils/hasId';
 
 import type { Alert, ScheduledAlert } from './alert';
 
@@ -30,10 +31,6 @@ export function buildRecord(alert: Alert, validityKey: string): ScheduledAlert {
   return { id, fireAtMs, fingerprint: JSON.stringify([validityKey, fireAtMs, title, body]) };
 }
 
-function hasAlertId(alert: Alert, id: string): boolean {
-  return alert.id === id || alert.aliasIds.includes(id);
-}
-
 /** The fewest changes that make the OS deliver each of `alerts` (soonest first) at most once. */
 export function reconcileAlerts(alerts: Alert[], state: SchedulerState): AlertChanges {
   const { nowMs, pendingIds, validityKey, records } = state;
@@ -47,14 +44,12 @@ export function reconcileAlerts(alerts: Alert[], state: SchedulerState): AlertCh
     ({ id, fireAtMs }) =>
       fireAtMs <= nowMs &&
       fireAtMs > nowMs - MAX_DELAY_MS &&
-      alerts.some((alert) => hasAlertId(alert, id)),
+      alerts.some((alert) => hasId(alert, id)),
   );
 
   const dueRecords = [...deliveredRecords, ...lateRecords];
   const upcomingAlerts = alerts
-    .filter(
-      (alert) => alert.fireAtMs > nowMs && !dueRecords.some(({ id }) => hasAlertId(alert, id)),
-    )
+    .filter((alert) => alert.fireAtMs > nowMs && !dueRecords.some(({ id }) => hasId(alert, id)))
     .slice(0, MAX_PENDING_ALERTS - lateRecords.length);
 
   const keptRecords = dueRecords;

@@ -3,13 +3,12 @@ import { formatDuration } from '@/lib/time/formatTime';
 import { getIsoDate } from '@/lib/time/newYorkTime';
 import { countMinutes } from '@/lib/time/timeSpan';
 
-import type { LightTimes } from './lightTimes';
+import { getDaylight, type LightTimes } from './lightTimes';
 
 /** The sky panel's line: a countdown for today, the length of the day for any other. */
 export function describeDaylight(light: LightTimes, nowMs: number): string {
   if (light.date !== getIsoDate(nowMs)) {
-    const daylight = { startMs: light.sunriseMs, endMs: light.sunsetMs };
-    return `${formatDuration(countMinutes(daylight))} of daylight`;
+    return `${formatDuration(countMinutes(getDaylight(light)))} of daylight`;
   }
 
   function formatTimeUntil(epochMs: number): string {

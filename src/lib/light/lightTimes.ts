@@ -54,3 +54,15 @@ export function countGoldenMinutes(event: EventTimes, light: LightTimes): number
 export function getDaylight({ sunriseMs, sunsetMs }: LightTimes): TimeSpan {
   return { startMs: sunriseMs, endMs: sunsetMs };
 }
+
+export type LabelledTime = { label: string; epochMs: number; isGolden: boolean };
+
+/** The day's four light times, in order. */
+export function listLabelledTimes(light: LightTimes): LabelledTime[] {
+  return [
+    { label: 'Sunrise', epochMs: light.sunriseMs, isGolden: false },
+    { label: 'Golden until', epochMs: light.morningGolden.endMs, isGolden: true },
+    { label: 'Golden from', epochMs: light.eveningGolden.startMs, isGolden: true },
+    { label: 'Sunset', epochMs: light.sunsetMs, isGolden: false },
+  ];
+}

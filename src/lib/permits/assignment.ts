@@ -39,8 +39,3 @@ export type Assignment = EventTimes & {
   closureType: string | null;
   relatedPermits: RelatedPermit[];
 };
-
-/** Whether `id` names the assignment or a permit that was merged or folded into it. */
-export function hasAssignmentId(assignment: Assignment, id: string): boolean {
-  return assignment.id === id || assignment.aliasIds.includes(id);
-}

@@ -1,5 +1,6 @@
-import { type Assignment, hasAssignmentId } from '@/lib/permits/assignment';
+import type { Assignment } from '@/lib/permits/assignment';
 import type { IsoDate } from '@/lib/time/isoDate';
+import { hasId } from '@/utils/hasId';
 
 import { getStarredPermit, isSameEvent, type PlanItem } from './planItem';
 
@@ -25,7 +26,7 @@ export function findCurrentAssignment(
   const { date } = item.assignment;
   const { id } = getStarredPermit(item);
   return (
-    findCachedAssignment(permits, date, (cached) => hasAssignmentId(cached, id)) ??
+    findCachedAssignment(permits, date, (cached) => hasId(cached, id)) ??
     findCachedAssignment(permits, date, (cached) => isSameEvent(cached, item.assignment))
   );
 }

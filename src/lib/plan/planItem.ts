@@ -1,4 +1,5 @@
-import { type Assignment, type EventTimes, hasAssignmentId } from '@/lib/permits/assignment';
+import type { Assignment, EventTimes } from '@/lib/permits/assignment';
+import { hasId } from '@/utils/hasId';
 
 export const NOTE_MAX_LENGTH = 500;
 
@@ -16,9 +17,7 @@ export type PlanItem = {
 
 /** Whether two assignments share a permit, as they do before and after a merge of permits. */
 export function isSameEvent(first: Assignment, second: Assignment): boolean {
-  return (
-    hasAssignmentId(first, second.id) || second.aliasIds.some((id) => hasAssignmentId(first, id))
-  );
+  return hasId(first, second.id) || second.aliasIds.some((id) => hasId(first, id));
 }
 
 export function findPlanItem(items: PlanItem[], assignment: Assignment): PlanItem | undefined {

@@ -1,14 +1,11 @@
 import type { Assignment } from '@/lib/permits/assignment';
 import { buildMatchKey } from '@/lib/text/normalizeText';
+import { NUMBER_BY_ORDINAL } from '@/lib/text/ordinalWords';
 import { memoize } from '@/utils/memoize';
 
 export const QUERY_MAX_LENGTH = 100;
 
 export type SearchEntry = { assignment: Assignment; words: string };
-
-const ORDINAL_WORDS =
-  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(' ');
-const NUMBER_BY_ORDINAL = new Map(ORDINAL_WORDS.map((word, index) => [word, String(index + 1)]));
 
 /** "W 44th St" gives "w", "44" and "st". A partly typed suffix, as in "44t", goes too. */
 function splitWords(text: string): string[] {

@@ -1,3 +1,4 @@
+import { NUMBER_BY_ORDINAL } from './ordinalWords';
 import { toTitleCase } from './titleCase';
 
 const STREET_TYPE_ABBREVIATIONS = new Map([
@@ -15,9 +16,6 @@ const STREET_TYPE_ABBREVIATIONS = new Map([
   ['terrace', 'ter'],
 ]);
 
-const SPELLED_ORDINALS =
-  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(' ');
-
 function formatOrdinal(digits: string): string {
   if (digits.at(-2) === '1') return `${digits}th`;
   return digits + (['th', 'st', 'nd', 'rd'][Number(digits.at(-1))] ?? 'th');
@@ -27,9 +25,7 @@ function formatOrdinal(digits: string): string {
 export function formatStreetName(street: string): string {
   const abbreviated = street
     .toLowerCase()
-    .replace(/^[a-z]+(?= av)/, (word) =>
-      SPELLED_ORDINALS.includes(word) ? String(SPELLED_ORDINALS.indexOf(word) + 1) : word,
-    )
+    .replace(/^[a-z]+(?= av)/, (word) => NUMBER_BY_ORDINAL.get(word) ?? word)
     .replace(/\b(east|west|north|south) (?=\d)/, (direction) => `${direction.charAt(0)} `)
     .replace(/(?<= )[a-z]+\b/g, (word) => STREET_TYPE_ABBREVIATIONS.get(word) ?? word)
     .replace(

@@ -25,7 +25,8 @@ function isInitialism(upperWord: string): boolean {
   return /^[B-DF-HJ-NP-TV-XZ]{2,}$/.test(upperWord) && !VOWELLESS_ABBREVIATIONS.has(upperWord);
 }
 
-function isShoutedWord(word = ''): boolean {
+/** An ordinary word in upper case, as opposed to an initialism. */
+function isUpperCaseProse(word = ''): boolean {
   if (!isUpperCase(word) || isInitialism(word)) return false;
   return word.length > MAX_INITIALISM_LENGTH || COMMON_SHORT_WORDS.has(word);
 }
@@ -75,7 +76,7 @@ export function toTitleCase(text: string): string {
     if (!hasLowerCase || word !== upperWord) return capitalizedWord;
 
     words ??= text.match(WORD_PATTERN) ?? [];
-    const isShouted = [word, words[index - 1], words[index + 1]].some(isShoutedWord);
-    return isShouted ? capitalizedWord : word;
+    const isInUpperCaseProse = [word, words[index - 1], words[index + 1]].some(isUpperCaseProse);
+    return isInUpperCaseProse ? capitalizedWord : word;
   });
 }

@@ -39,6 +39,12 @@ describe('morning brief', () => {
     expect(brief?.title).toBe('Clear your schedule: 1 assignment today');
   });
 
+  test('omits an event of the night before that ends before the brief', () => {
+    const times = { startMs: parseTime('2027-06-12T22:00'), endMs: parseTime('2027-06-13T02:00') };
+    const nowMs = parseTime('2027-06-13T01:00');
+    expect(buildAlerts(buildAlertInputs([buildAssignment(times)], { nowMs }))).toEqual([]);
+  });
+
   test('gives no start time for an event that began on an earlier day', () => {
     const assignment = buildAssignment({ startMs: parseTime('2027-06-11T09:00') });
     const [brief] = buildAlerts(buildAlertInputs([assignment]));

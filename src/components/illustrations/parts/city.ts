@@ -70,7 +70,7 @@ export function drawWaterTower(centerX: number, roofY: number, size: number): st
   );
 }
 
-export const FLOOR_HEIGHT = 22;
+const FLOOR_HEIGHT = 22;
 const BAY_WIDTH = 17;
 
 export type Tenement = { x: number; roofY: number; bayCount: number; floorCount: number };

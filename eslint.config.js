@@ -78,5 +78,18 @@ module.exports = defineConfig([
     files: ['index.ts', 'src/*'],
     rules: { 'no-restricted-imports': ['error', { patterns: [DEV_CODE_PATTERN] }] },
   },
+  {
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXOpeningElement:has(> JSXAttribute[name.name='className']) > JSXAttribute[name.name='style'] > * > ArrayExpression",
+          message:
+            'NativeWind appends className to a style array in place, so a memoized array accumulates classes. Pass one object.',
+        },
+      ],
+    },
+  },
   ...LAYERS.map(createLayerConfig),
 ]);

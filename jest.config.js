@@ -7,7 +7,6 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@gorhom',
   '@notifee',
-  '@shopify/flash-list',
   'jotai',
   'nativewind',
   'fast-check',
@@ -29,21 +28,27 @@ const sharedConfig = {
   resolver: 'react-native-reanimated/jest/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
-    '@shopify/flash-list/jestSetup.js',
     '<rootDir>/test/setup/nativeModules.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsole.ts'],
 };
 
+/** The platform's preset, with the React Compiler that the app's bundles go through. */
+function createProject(platform, testMatch) {
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return {
+    ...sharedConfig,
+    preset: `jest-expo/${platform}`,
+    transform: { '^(?!.*/node_modules/).+/src/.+\\.tsx?$': ['babel-jest', { caller }] },
+    testMatch: [testMatch],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...sharedConfig, preset: 'jest-expo/ios', testMatch: ['<rootDir>/test/**/*.test.ts?(x)'] },
-    {
-      ...sharedConfig,
-      preset: 'jest-expo/android',
-      // Only the code that reaches native modules differs by platform.
-      testMatch: ['<rootDir>/test/{services,screens,components}/**/*.test.ts?(x)'],
-    },
+    createProject('ios', '<rootDir>/test/**/*.test.ts?(x)'),
+    // Only the code that reaches native modules differs by platform.
+    createProject('android', '<rootDir>/test/{services,screens,components}/**/*.test.ts?(x)'),
   ],
 };

@@ -1,4 +1,5 @@
-const { name, slug, scheme, version, platforms, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, scheme, version, platforms, userInterfaceStyle, experiments } =
+  require('../app.json').expo;
 
 // Native projects are always built from the root's config; this one only serves JavaScript.
 module.exports = {
@@ -7,5 +8,6 @@ module.exports = {
   scheme,
   version,
   userInterfaceStyle,
+  experiments,
   platforms: [...platforms, 'web'],
 };

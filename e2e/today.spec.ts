@@ -6,10 +6,12 @@ import {
   launchApp,
   listRowLabels,
   scrollBy,
+  scrollUntilVisible,
   selectDay,
   test,
 } from './support/app';
 import { buildPortalRow, servePortal } from './support/portal';
+import { pressButtons } from './support/pressButtons';
 
 test('acceptance 1: a fresh install lists the day by score, with its light and no distances', async ({
   page,
@@ -58,12 +60,90 @@ test('acceptance 4: Brooklyn and protest with no matches show the empty state', 
   await expect(getRows(page, /Score 96/)).toBeVisible();
 });
 
+test('the list follows a filter before it is confirmed', async ({ page }) => {
+  await launchApp(page);
+  await pressButtons(page, 'Impact filter');
+  await page.getByRole('radio', { name: '85+' }).click();
+
+  await expect(getRows(page)).toHaveCount(2);
+});
+
+test('closing the filter sheet restores the previous filters', async ({ page }) => {
+  await launchApp(page);
+  await applyFilter(page, 'Impact', '70+');
+  await pressButtons(page, 'Impact filter');
+  await page.getByRole('radio', { name: '85+' }).click();
+  await page.getByRole('button', { name: 'Impact filter, 85+' }).waitFor();
+
+  await pressButtons(page, 'Close');
+
+  await expect(page.getByRole('button', { name: 'Impact filter, 70+' })).toBeVisible();
+});
+
+test.describe('a long list', () => {
+  const rows = ['2027-06-13', '2027-06-14'].flatMap((date) =>
+    Array.from({ length: 60 }, (_, index) =>
+      buildPortalRow({ date, event_id: String(100 + index), event_name: `Group ${index} Parade` }),
+    ),
+  );
+
+  test.beforeEach(async ({ page }) => {
+    await launchApp(page, { portal: await servePortal(page, rows) });
+    await scrollUntilVisible(page, getRows(page, 'Group 59 Parade'));
+  });
+
+  test('keeps its position under Detail', async ({ page }) => {
+    await getRows(page, 'Group 59 Parade').click();
+    await pressButtons(page, 'Back');
+
+    await expect(getRows(page, 'Group 59 Parade')).toBeInViewport();
+  });
+
+  test('starts from its top on another day', async ({ page }) => {
+    await scrollBy(page, -50);
+    await selectDay(page, 'Monday');
+
+    await expect(getRows(page, 'Group 0 Parade')).toBeInViewport();
+  });
+
+  test('scrolls to its end on another day', async ({ page }) => {
+    await scrollBy(page, -50);
+    await selectDay(page, 'Monday');
+    await page.getByRole('region', { name: 'Monday' }).waitFor();
+
+    await scrollUntilVisible(page, getRows(page, /^Score 78, Group 59 Parade/));
+
+    expect((await listRowLabels(page)).at(-1)).toContain('Group 59 Parade');
+  });
+});
+
+test('an event of the night before leaves the list and the ruler when it ends', async ({
+  page,
+}) => {
+  const rows = [
+    buildPortalRow({
+      date: '2027-06-12',
+      start: '20:00',
+      end_date_time: '2027-06-13T02:00:00.000',
+    }),
+    buildPortalRow({ event_id: '2', event_name: 'Lantern Parade' }),
+  ];
+  await page.clock.install();
+  await launchApp(page, { now: '2027-06-13T01:58', portal: await servePortal(page, rows) });
+  await getRows(page, /Score 96, Harbor Day Parade/).waitFor();
+
+  await page.clock.fastForward('03:00');
+
+  await expect(getRows(page, 'Harbor Day Parade')).toBeHidden();
+  await expect(page.getByRole('img', { name: 'Top score 93' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Sunday, top score 93' })).toBeVisible();
+});
+
 test('the routine group opens at the end of the list', async ({ page }) => {
   await launchApp(page);
   await getRows(page).first().waitFor();
-  await scrollBy(page, 20_000);
   const toggle = page.getByRole('button', { name: /\d+ routine permits/ });
-  await toggle.waitFor();
+  await scrollUntilVisible(page, toggle);
   await expect(getRows(page, 'Softball')).toBeHidden();
 
   await toggle.click();

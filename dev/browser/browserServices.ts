@@ -2,6 +2,7 @@ import './overflow.css';
 
 import { createMMKV } from 'react-native-mmkv';
 import { enableScreens } from 'react-native-screens';
+import { InteractionManager } from 'react-native-web';
 
 import { deviceClock } from '@/services/clock/deviceClock';
 import { createApiEntitlementClient } from '@/services/entitlement/apiEntitlementClient';
@@ -28,6 +29,9 @@ import { createSvgMaps } from './svgMaps';
 export function createDevServices(): Services {
   // As on a phone, this takes inactive screens out of the layout and the focus order.
   enableScreens();
+  // As on a phone, a list then renders its batches from a timer. Without a deadline it waits for an
+  // idle callback, which Chromium can withhold after a scroll.
+  InteractionManager.setDeadline(1);
 
   polyfillTextInput();
   const scenario = new URLSearchParams(location.search);

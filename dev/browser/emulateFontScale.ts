@@ -1,7 +1,7 @@
 import { Dimensions, type TextProps } from 'react-native';
 
-/** A phone does not scale the text of an SVG. */
-const SCALED_TEXT_SELECTOR = '[style*="font-size"]:not(svg *)';
+/** react-native-web gives `dir` to every text and text input, and renders nested text as a span. */
+const TEXT_SELECTOR = '[dir], [dir] span';
 
 type Fiber = { memoizedProps: TextProps | null; return: Fiber | null };
 
@@ -18,21 +18,27 @@ function findMaxFontScale(element: HTMLElement): number {
   return Infinity;
 }
 
-/** Imitates a phone's text-size setting, which a browser lacks, by scaling inline font sizes. */
+/** Imitates a phone's text-size setting, which a browser lacks, by scaling each text's size. */
 export function emulateFontScale(fontScale: number): void {
   Object.assign(Dimensions.get('window'), { fontScale });
-  const scaledSizes = new WeakMap<HTMLElement, string>();
+  const scaledStyles = new WeakMap<HTMLElement, { key: string; animation: Animation }>();
 
+  // An animation overrides the element's own styles, and leaves them for React to update.
   function scaleText(element: HTMLElement): void {
-    const { style } = element;
-    if (scaledSizes.get(element) === style.fontSize) return;
+    const key = element.className + element.style.cssText;
+    const previous = scaledStyles.get(element);
+    if (previous?.key === key) return;
+    previous?.animation.cancel();
+
     const scale = Math.min(fontScale, findMaxFontScale(element));
-    style.fontSize = `${parseFloat(style.fontSize) * scale}px`;
-    if (style.lineHeight) style.lineHeight = `${parseFloat(style.lineHeight) * scale}px`;
-    scaledSizes.set(element, style.fontSize);
+    const scaleLength = (length: string): string =>
+      length.endsWith('px') ? `${parseFloat(length) * scale}px` : length;
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    const keyframe = { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) };
+    scaledStyles.set(element, { key, animation: element.animate(keyframe, { fill: 'forwards' }) });
   }
 
   new MutationObserver(() =>
-    document.querySelectorAll<HTMLElement>(SCALED_TEXT_SELECTOR).forEach(scaleText),
-  ).observe(document.body, { childList: true, subtree: true, attributeFilter: ['style'] });
+    document.querySelectorAll<HTMLElement>(TEXT_SELECTOR).forEach(scaleText),
+  ).observe(document.body, { childList: true, subtree: true, attributeFilter: ['class', 'style'] });
 }

@@ -8,7 +8,8 @@ input[type='time'] {
   font: 16px system-ui;
 }
 
-div:has(> input[role='switch']) {
+/* A `:has()` selector for this would restyle much of the page on every DOM change. */
+[data-testid='switch'] {
   width: 51px !important;
   height: 44px !important;
 

@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { applyFilter, getRows, launchApp, scrollBy, selectDay } from '../support/app';
+import {
+  applyFilter,
+  getRows,
+  launchApp,
+  scrollBy,
+  scrollUntilVisible,
+  selectDay,
+} from '../support/app';
 import { buildPortalRow, servePortal } from '../support/portal';
 import type { ScreenState } from './screenState';
 
@@ -35,8 +42,10 @@ export const TODAY_STATES: ScreenState[] = [
     scenario: { home: true },
     open: async (page) => {
       await waitForRows(page);
-      await scrollBy(page, 20_000);
-      await page.getByRole('button', { name: 'routine permit' }).click();
+      const toggle = page.getByRole('button', { name: 'routine permit' });
+      await scrollUntilVisible(page, toggle);
+      await toggle.click();
+      await getRows(page, 'Softball').waitFor();
       await scrollBy(page, 400);
     },
   },

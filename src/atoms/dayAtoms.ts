@@ -1,9 +1,10 @@
 import { atom } from 'jotai';
 
 import { filterAssignments } from '@/lib/filters/filterSet';
+import { omitEndedOvernight } from '@/lib/permits/eventTiming';
 import type { IsoDate } from '@/lib/time/isoDate';
 
-import { todayAtom, weekDatesAtom } from './clockAtoms';
+import { nowMsAtom, todayAtom, weekDatesAtom } from './clockAtoms';
 import { filtersAtom } from './filterAtoms';
 import { permitManifestAtom, permitReaderAtom } from './permitAtoms';
 
@@ -15,15 +16,40 @@ export const selectedDateAtom = atom(
   (_get, set, date: IsoDate) => set(requestedDateAtom, date),
 );
 
-export const listedAssignmentsAtom = atom((get) =>
+const storedAssignmentsAtom = atom((get) =>
   get(permitReaderAtom).readListed(get(selectedDateAtom)),
+);
+
+export const listedAssignmentsAtom = atom((get) =>
+  omitEndedOvernight(get(storedAssignmentsAtom), get(nowMsAtom)),
 );
 
 /** Undefined when the cache does not cover the selected day, or its list cannot be read. */
 export const daySummaryAtom = atom((get) => {
   const summary = get(permitManifestAtom)?.days[get(selectedDateAtom)];
-  return summary?.listedCount === get(listedAssignmentsAtom).length ? summary : undefined;
+  if (summary?.listedCount !== get(storedAssignmentsAtom).length) return undefined;
+  const listed = get(listedAssignmentsAtom);
+  return { ...summary, listedCount: listed.length, topScore: listed[0]?.score ?? null };
 });
+
+const todayTopScoreAtom = atom((get) => {
+  const [first] = omitEndedOvernight(
+    get(permitReaderAtom).readListed(get(todayAtom)),
+    get(nowMsAtom),
+  );
+  return first?.score ?? null;
+});
+
+/** The week's dates. Only today's list is decoded, as only its top score can change with time. */
+export const weekDaysAtom = atom((get) =>
+  get(weekDatesAtom).map((date, index) => ({
+    date,
+    topScore:
+      index === 0
+        ? get(todayTopScoreAtom)
+        : (get(permitManifestAtom)?.days[date]?.topScore ?? null),
+  })),
+);
 
 export const filteredAssignmentsAtom = atom((get) =>
   filterAssignments(get(listedAssignmentsAtom), get(filtersAtom)),

@@ -3,12 +3,9 @@ import { atom } from 'jotai';
 import { buildDayMapContent } from '@/lib/geo/mapPins';
 
 import { filteredAssignmentsAtom } from './dayAtoms';
-import { createObservedAtom, runtimeAtom } from './runtimeAtoms';
-
-const geocodeRevisionAtom = createObservedAtom(({ storage }) => storage.geocodes.revision);
+import { geocodeReaderAtom } from './geocodeAtoms';
 
 /** The pins and routes of the filtered day. Routine permits are not on the map. */
-export const dayMapContentAtom = atom((get) => {
-  get(geocodeRevisionAtom);
-  return buildDayMapContent(get(filteredAssignmentsAtom), get(runtimeAtom).storage.geocodes.read);
-});
+export const dayMapContentAtom = atom((get) =>
+  buildDayMapContent(get(filteredAssignmentsAtom), get(geocodeReaderAtom).read),
+);

@@ -2,7 +2,9 @@ import { atom } from 'jotai';
 
 import { createObservedAtom, runtimeAtom } from './runtimeAtoms';
 
-export const permitManifestAtom = createObservedAtom(({ storage }) => storage.permits.manifest);
+export const permitManifestAtom = createObservedAtom(({ storage }) => storage.permits.manifest, {
+  isDeferred: true,
+});
 
 /** The permit storage, as a new object after each refresh so that its readers run again. */
 export const permitReaderAtom = atom((get) => {
@@ -11,6 +13,8 @@ export const permitReaderAtom = atom((get) => {
   return { readListed, readRoutine };
 });
 
-export const refreshStatusAtom = createObservedAtom(({ refreshStatus }) => refreshStatus);
+export const refreshStatusAtom = createObservedAtom(({ refreshStatus }) => refreshStatus, {
+  isDeferred: true,
+});
 
 export const isOnlineAtom = createObservedAtom(({ services }) => services.connectivity);

@@ -1,10 +1,8 @@
-import { useSyncExternalStore } from 'react';
+import { useAtomValue } from 'jotai';
 
+import { geocodeReaderAtom } from '@/atoms/geocodeAtoms';
 import type { Geocode, LocationKey } from '@/lib/geo/geocode';
 
-import { useRuntime } from './useRuntime';
-
 export function useGeocode(location: LocationKey): Geocode {
-  const { geocodes } = useRuntime().storage;
-  return useSyncExternalStore(geocodes.revision.subscribe, () => geocodes.read(location));
+  return useAtomValue(geocodeReaderAtom).read(location);
 }

@@ -3,7 +3,7 @@ import { useSetAtom } from 'jotai';
 import { useSyncExternalStore } from 'react';
 import uuid from 'react-native-uuid';
 
-import { toastAtom } from '@/atoms/toastAtoms';
+import { type Toast, toastAtom } from '@/atoms/toastAtoms';
 import type { Assignment } from '@/lib/permits/assignment';
 import { appendNote, findPlanItem, type PlanItem } from '@/lib/plan/planItem';
 
@@ -19,14 +19,20 @@ type PlanItemControls = {
   saveNote: (note: string) => void;
 };
 
+function writeWithRetry(write: () => void, showToast: (toast: Toast) => void): void {
+  try {
+    write();
+  } catch {
+    const action = { label: 'Retry', onPress: () => writeWithRetry(write, showToast) };
+    showToast({ message: SAVE_ERROR_MESSAGE, action });
+  }
+}
+
 export function usePlanItem(assignment: Assignment): PlanItemControls {
   const { services, storage } = useRuntime();
   const setToast = useSetAtom(toastAtom);
+  const readItem = (): PlanItem | undefined => findPlanItem(storage.plan.read(), assignment);
   const planItem = useSyncExternalStore(storage.plan.subscribe, readItem);
-
-  function readItem(): PlanItem | undefined {
-    return findPlanItem(storage.plan.read(), assignment);
-  }
 
   function saveNote(note: string): void {
     const item = readItem() ?? {
@@ -35,15 +41,6 @@ export function usePlanItem(assignment: Assignment): PlanItemControls {
       createdAtMs: services.clock.getNowMs(),
     };
     storage.plan.save({ ...item, note });
-  }
-
-  function writeWithRetry(write: () => void): void {
-    try {
-      write();
-    } catch {
-      const action = { label: 'Retry', onPress: () => writeWithRetry(write) };
-      setToast({ message: SAVE_ERROR_MESSAGE, action });
-    }
   }
 
   /** The assignment may have been starred again since `item` was removed. */
@@ -63,13 +60,13 @@ export function usePlanItem(assignment: Assignment): PlanItemControls {
     storage.plan.remove(item.id);
     setToast({
       message: item.note === '' ? 'Removed from plan' : 'Removed from plan, with its note',
-      action: { label: 'Undo', onPress: () => writeWithRetry(() => restoreItem(item)) },
+      action: { label: 'Undo', onPress: () => writeWithRetry(() => restoreItem(item), setToast) },
     });
   }
 
   function handleChange(write: () => void): void {
     void impactAsync(ImpactFeedbackStyle.Light);
-    writeWithRetry(write);
+    writeWithRetry(write, setToast);
   }
 
   return {

@@ -26,6 +26,7 @@ import { ScoreMark } from './ScoreMark';
 
 type AssignmentRowProps = Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
   assignment: Assignment;
+  /** A routine permit always shows its location, as its name says little. */
   isLocationShown?: boolean;
   isStarShown?: boolean;
   /** Further lines under the row's own, with `spokenDetails` as their text for screen readers. */
@@ -36,7 +37,7 @@ type AssignmentRowProps = Pick<ViewProps, 'accessibilityActions' | 'onAccessibil
 
 export const AssignmentRow = memo(function AssignmentRow({
   assignment,
-  isLocationShown = assignment.isRoutine,
+  isLocationShown = false,
   isStarShown = true,
   children,
   spokenDetails = [],
@@ -51,6 +52,7 @@ export const AssignmentRow = memo(function AssignmentRow({
   const is24Hour = useAtomValue(is24HourAtom);
 
   const { name, score, category, borough, locationLabel } = assignment;
+  const hasLocationLine = isLocationShown || assignment.isRoutine;
   const hasEnded = phase === 'ended';
   const goldenMinutes = countGoldenMinutes(assignment, light);
   const goldenLine = goldenMinutes > 0 && `${goldenMinutes} min of golden hour`;
@@ -63,7 +65,7 @@ export const AssignmentRow = memo(function AssignmentRow({
     name,
     ...facts,
     distanceKm !== null && formatDistance(distanceKm),
-    isLocationShown && locationLabel,
+    hasLocationLine && locationLabel,
     phase === 'running' && 'Now',
     goldenLine,
     ...spokenDetails,
@@ -101,7 +103,7 @@ export const AssignmentRow = memo(function AssignmentRow({
           <IconText icon={CATEGORY_ICONS[category]}>
             {`${facts.join(' · ')} ${unbrokenDistance}`}
           </IconText>
-          {isLocationShown && (
+          {hasLocationLine && (
             <IconText icon="map-marker-outline" numberOfLines={isLargeText ? 2 : 1}>
               {locationLabel}
             </IconText>

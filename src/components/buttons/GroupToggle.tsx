@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, startTransition, useOptimistic } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/icons/Icon';
@@ -10,7 +10,7 @@ type GroupToggleProps = {
   label: string;
   description: string;
   isExpanded: boolean;
-  onPress: () => void;
+  onChange: (isExpanded: boolean) => void;
 };
 
 /** Expands or collapses a counted group of rows at the end of a list. */
@@ -18,13 +18,23 @@ export function GroupToggle({
   label,
   description,
   isExpanded,
-  onPress,
+  onChange,
 }: GroupToggleProps): ReactElement {
+  const [isShownExpanded, setIsShownExpanded] = useOptimistic(isExpanded);
+
+  // The chevron turns first, as the group's rows take longer than a frame to render.
+  function handlePress(): void {
+    startTransition(() => {
+      setIsShownExpanded(!isShownExpanded);
+      onChange(!isShownExpanded);
+    });
+  }
+
   return (
     <Touchable
       accessibilityLabel={`${label}. ${description}`}
-      aria-expanded={isExpanded}
-      onPress={onPress}
+      aria-expanded={isShownExpanded}
+      onPress={handlePress}
       className="mx-4 mb-1 mt-4 flex-row items-center gap-3 rounded-2xl bg-surface px-4 py-3"
     >
       <View className="flex-1">
@@ -33,7 +43,7 @@ export function GroupToggle({
           {description}
         </AppText>
       </View>
-      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondary" />
+      <Icon name={isShownExpanded ? 'chevron-up' : 'chevron-down'} color="secondary" />
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Circle, G, Path, Text } from 'react-native-svg';
 
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -19,7 +19,7 @@ function projectAzimuth(azimuthDeg: number, radius: number): { x: number; y: num
 }
 
 /** The horizon around the origin, north up, with the sun's path from sunrise to sunset. */
-export const CompassRing = memo(function CompassRing({ site }: { site: LightSite }): ReactElement {
+export function CompassRing({ site }: { site: LightSite }): ReactElement {
   const colors = useThemeColors();
   const { point, light } = site;
 
@@ -64,4 +64,4 @@ export const CompassRing = memo(function CompassRing({ site }: { site: LightSite
       })}
     </G>
   );
-});
+}

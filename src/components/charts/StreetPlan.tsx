@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useId } from 'react';
+import { type ReactElement, useId } from 'react';
 import { Defs, G, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -49,10 +49,7 @@ export type LitSide = 'left' | 'right' | 'both' | 'none';
 type StreetPlanProps = { bearingDeg: number; litSide: LitSide };
 
 /** A street from above, centred on the origin. */
-export const StreetPlan = memo(function StreetPlan({
-  bearingDeg,
-  litSide,
-}: StreetPlanProps): ReactElement {
+export function StreetPlan({ bearingDeg, litSide }: StreetPlanProps): ReactElement {
   const { 'on-sky': white, 'golden-fill': amber } = useThemeColors();
   const glowId = useId();
 
@@ -91,4 +88,4 @@ export const StreetPlan = memo(function StreetPlan({
       <Line y1={-HALF_LENGTH} y2={HALF_LENGTH} stroke={white} opacity={0.3} strokeDasharray="7 9" />
     </G>
   );
-});
+}

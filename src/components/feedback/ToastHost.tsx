@@ -1,5 +1,5 @@
 import { useAtom } from 'jotai';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useDeferredValue, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 
@@ -16,7 +16,9 @@ const TOAST_DURATION_MS = 7000;
 export function ToastHost(): ReactElement | null {
   const tabBarInset = useTabBarInset();
   const isLargeText = useIsLargeText();
-  const [toast, setToast] = useAtom(toastAtom);
+  const [latestToast, setToast] = useAtom(toastAtom);
+  // The control that raised the toast responds first.
+  const toast = useDeferredValue(latestToast);
 
   useEffect(() => {
     if (!toast) return;

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { filtersAtom } from '@/atoms/filterAtoms';
@@ -10,7 +10,7 @@ import { FILTER_FACETS, type FilterFacet } from './filterFacets';
 import { FilterSheet } from './FilterSheet';
 
 /** The impact, category and borough chips, edge to edge. Today and Map share their state. */
-export const FilterChips = memo(function FilterChips(): ReactElement {
+export function FilterChips(): ReactElement {
   const filters = useAtomValue(filtersAtom);
   const [openFacet, setOpenFacet] = useState<FilterFacet | null>(null);
 
@@ -35,4 +35,4 @@ export const FilterChips = memo(function FilterChips(): ReactElement {
       {openFacet && <FilterSheet facet={openFacet} onClose={() => setOpenFacet(null)} />}
     </>
   );
-});
+}

@@ -36,6 +36,7 @@ export function SwitchRow({
           className="min-h-11 justify-center"
         >
           <Switch
+            testID="switch"
             accessibilityLabel={label}
             value={isOn}
             trackColor={{ false: colors.separator, true: colors.accent }}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundButton } from '@/components/buttons/RoundButton';
+import { useHeaderInset } from '@/hooks/useHeaderInset';
 
 import { BarHeader } from './BarHeader';
 
@@ -12,10 +12,10 @@ type StackHeaderProps = { title: string; isModal?: boolean };
 /** The header of a screen above the tabs: a close button for a modal, else a back button. */
 export function StackHeader({ title, isModal = false }: StackHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const { top } = useSafeAreaInsets();
+  const headerInset = useHeaderInset();
 
   return (
-    <View className="bg-page" style={{ paddingTop: top + 10 }}>
+    <View className="bg-page" style={{ paddingTop: headerInset }}>
       <BarHeader
         title={title}
         leading={

@@ -1,30 +1,25 @@
 import { useAtom, useAtomValue } from 'jotai';
-import { memo, type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, startTransition, useOptimistic } from 'react';
 
-import { weekDatesAtom } from '@/atoms/clockAtoms';
-import { selectedDateAtom } from '@/atoms/dayAtoms';
-import { permitManifestAtom } from '@/atoms/permitAtoms';
+import { selectedDateAtom, weekDaysAtom } from '@/atoms/dayAtoms';
 import { TranslucentSurface } from '@/components/surfaces/TranslucentSurface';
 import type { IsoDate } from '@/lib/time/isoDate';
-import { runAfterNextFrame } from '@/utils/runAfterNextFrame';
 
 import { WeekStripDay } from './WeekStripDay';
 
 /** The date switcher: today and the next six days, each marked with its top score's band. */
-export const WeekStrip = memo(function WeekStrip(): ReactElement {
-  const dates = useAtomValue(weekDatesAtom);
-  const manifest = useAtomValue(permitManifestAtom);
+export function WeekStrip(): ReactElement {
+  const days = useAtomValue(weekDaysAtom);
   const [selectedDate, setSelectedDate] = useAtom(selectedDateAtom);
-  const [pressedDate, setPressedDate] = useState<IsoDate | null>(null);
+  const [highlightedDate, setHighlightedDate] = useOptimistic(selectedDate);
 
   // The highlight moves first, as the day's content takes longer than a frame to render.
-  useEffect(() => {
-    if (pressedDate === null) return;
-    return runAfterNextFrame(() => {
-      setSelectedDate(pressedDate);
-      setPressedDate(null);
+  function handleSelect(date: IsoDate): void {
+    startTransition(() => {
+      setHighlightedDate(date);
+      setSelectedDate(date);
     });
-  }, [pressedDate, setSelectedDate]);
+  }
 
   return (
     <TranslucentSurface
@@ -32,15 +27,15 @@ export const WeekStrip = memo(function WeekStrip(): ReactElement {
       aria-label="Day"
       className="w-full min-w-[316px] flex-row self-center rounded-2xl p-[3px]"
     >
-      {dates.map((date) => (
+      {days.map(({ date, topScore }) => (
         <WeekStripDay
           key={date}
           date={date}
-          topScore={manifest?.days[date]?.topScore ?? null}
-          isSelected={date === (pressedDate ?? selectedDate)}
-          onSelect={setPressedDate}
+          topScore={topScore}
+          isSelected={date === highlightedDate}
+          onSelect={handleSelect}
         />
       ))}
     </TranslucentSurface>
   );
-});
+}

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
 import type { ColorToken } from '@/lib/theme/colors';
@@ -11,7 +11,7 @@ type IconProps = { name: IconName; size?: number; color?: ColorToken; className?
 const fontFamily = MaterialCommunityIcons.getFontFamily();
 
 /** Decorative: the control or text around an icon carries its meaning for screen readers. */
-export const Icon = memo(function Icon({
+export function Icon({
   name,
   size = 22,
   color = 'label',
@@ -27,4 +27,4 @@ export const Icon = memo(function Icon({
       {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
     </Text>
   );
-});
+}

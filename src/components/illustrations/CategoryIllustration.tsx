@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useId } from 'react';
+import { type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import Svg, {
   Circle,
@@ -34,11 +34,7 @@ function renderLayer({ path, color, strokeWidth, transform }: Layer, index: numb
 }
 
 /** Fills its parent, cropping the sky of a parent that is wider than it is tall. */
-export const CategoryIllustration = memo(function CategoryIllustration({
-  category,
-}: {
-  category: Category;
-}): ReactElement {
+export function CategoryIllustration({ category }: { category: Category }): ReactElement {
   const id = useId();
   const { skyColors, sun, layers } = getScene(category);
 
@@ -69,4 +65,4 @@ export const CategoryIllustration = memo(function CategoryIllustration({
       </Svg>
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useId } from 'react';
+import { type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
 
@@ -10,11 +10,7 @@ const GLOWS = [
 ] as const;
 
 /** Fills its parent with a sky that glows at sunrise on the left and at sunset on the right. */
-export const SkyGradient = memo(function SkyGradient({
-  isNight = false,
-}: {
-  isNight?: boolean;
-}): ReactElement {
+export function SkyGradient({ isNight = false }: { isNight?: boolean }): ReactElement {
   const id = useId();
 
   return (
@@ -47,4 +43,4 @@ export const SkyGradient = memo(function SkyGradient({
       </Svg>
     </View>
   );
-});
+}

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '@/lib/theme/colors';
 import { MAX_FONT_SCALE } from '@/lib/theme/layout';
 import { TEXT_STYLES, type TextVariant } from '@/lib/theme/typography';
+
+const variantStyles = StyleSheet.create(TEXT_STYLES);
 
 type AppTextProps = TextProps & { variant?: TextVariant; color?: ColorToken };
 
@@ -18,7 +20,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`text-${color} ${className}`}
-      style={[TEXT_STYLES[variant], style]}
+      style={style ? StyleSheet.flatten([variantStyles[variant], style]) : variantStyles[variant]}
       {...textProps}
     />
   );

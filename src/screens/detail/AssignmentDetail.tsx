@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { KitSuggestions } from '@/components/kit/KitSuggestions';
@@ -14,35 +14,34 @@ import { PermitSection } from './PermitSection';
 import { ScoreSection } from './ScoreSection';
 import { StreetLightSection } from './StreetLightSection';
 import { UnlistedNotice } from './UnlistedNotice';
-import { useRenderStages } from './useRenderStages';
+import { useRenderStage } from './useRenderStage';
 
-export const AssignmentDetail = memo(function AssignmentDetail({
-  assignment,
-}: {
-  assignment: Assignment;
-}): ReactElement {
-  const { isPastFirstFrame, isComplete } = useRenderStages();
+/** The order in which the sections render after the heading and the actions. */
+const STAGES = { hero: 1, light: 2, streetLight: 3, facts: 4, kit: 5 };
+
+export function AssignmentDetail({ assignment }: { assignment: Assignment }): ReactElement {
+  const stage = useRenderStage(STAGES.kit);
 
   return (
     <DetailPage
       title={assignment.name}
-      hero={isPastFirstFrame && <HeroImage assignment={assignment} />}
+      hero={stage >= STAGES.hero && <HeroImage assignment={assignment} />}
     >
       <View className="gap-3">
         <DetailHeading assignment={assignment} />
         <UnlistedNotice assignment={assignment} />
         <DetailActions assignment={assignment} />
       </View>
-      {isPastFirstFrame && <LightSection assignment={assignment} />}
-      {isComplete && (
+      {stage >= STAGES.light && <LightSection assignment={assignment} />}
+      {stage >= STAGES.streetLight && <StreetLightSection assignment={assignment} />}
+      {stage >= STAGES.facts && (
         <>
-          <StreetLightSection assignment={assignment} />
           <ScoreSection assignment={assignment} />
           <LocationSection assignment={assignment} />
           <PermitSection assignment={assignment} />
-          <KitSuggestions assignment={assignment} />
         </>
       )}
+      {stage >= STAGES.kit && <KitSuggestions assignment={assignment} />}
     </DetailPage>
   );
-});
+}

@@ -15,11 +15,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { BarHeader } from '@/components/headers/BarHeader';
 import { HeaderFade } from '@/components/surfaces/HeaderFade';
+import { useHeaderInset } from '@/hooks/useHeaderInset';
 import { SKY_COLORS } from '@/lib/theme/colors';
 import { MIN_TOUCH_TARGET, TRANSITION_MS } from '@/lib/theme/layout';
 import { IMAGE_SIZE } from '@/services/imagery/streetImagery';
 
-const BAR_PADDING = 10;
 /** Dark enough for a white status bar over a white map. */
 const SCRIM_COLORS = ['#00000094', '#00000085', '#00000047', '#00000014', '#00000000'] as const;
 const SCRIM_OVERHANG = 72;
@@ -32,20 +32,20 @@ export function DetailPage({ title, hero, children }: DetailPageProps): ReactEle
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { top, bottom } = useSafeAreaInsets();
+  const headerInset = useHeaderInset();
   const { width } = useWindowDimensions();
   const [isPastHero, setIsPastHero] = useState(false);
 
   const heroHeight = (width * IMAGE_SIZE.height) / IMAGE_SIZE.width;
-  const barPaddingTop = top + BAR_PADDING;
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    setIsPastHero(nativeEvent.contentOffset.y > heroHeight - barPaddingTop - MIN_TOUCH_TARGET);
+    setIsPastHero(nativeEvent.contentOffset.y > heroHeight - headerInset - MIN_TOUCH_TARGET);
   }
 
   return (
     <View className="flex-1 bg-page">
       {isFocused && !isPastHero && <StatusBar animated style="light" />}
-      <View className="absolute left-4 z-10" style={{ top: barPaddingTop }}>
+      <View className="absolute left-4 z-10" style={{ top: headerInset }}>
         <RoundButton icon="chevron-left" accessibilityLabel="Back" onPress={navigation.goBack} />
       </View>
       <ScrollView testID="detail-scroll" scrollEventThrottle={16} onScroll={handleScroll}>
@@ -65,7 +65,7 @@ export function DetailPage({ title, hero, children }: DetailPageProps): ReactEle
           exiting={FadeOut.duration(TRANSITION_MS)}
           style={TOP_EDGE}
         >
-          <View className="bg-page pb-1" style={{ paddingTop: barPaddingTop }}>
+          <View className="bg-page pb-1" style={{ paddingTop: headerInset }}>
             <BarHeader title={title} leading={<View className="size-11" />} />
           </View>
           <HeaderFade />

@@ -9,7 +9,7 @@ import { IconText } from '@/components/text/IconText';
 import { TimeText } from '@/components/text/TimeText';
 import { useAssignmentLight } from '@/hooks/useAssignmentLight';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { countGoldenMinutes } from '@/lib/light/lightTimes';
+import { countGoldenMinutes, listLabelledTimes } from '@/lib/light/lightTimes';
 import { describeGoldenOverlap } from '@/lib/light/timeline';
 import type { Assignment } from '@/lib/permits/assignment';
 import { bindUnits } from '@/lib/text/bindUnits';
@@ -23,12 +23,6 @@ export function LightSection({ assignment }: { assignment: Assignment }): ReactE
   const is24Hour = useAtomValue(is24HourAtom);
 
   const goldenMinutes = countGoldenMinutes(assignment, light);
-  const times = [
-    ['Sunrise', light.sunriseMs, 'label'],
-    ['Golden until', light.morningGolden.endMs, 'golden'],
-    ['Golden from', light.eveningGolden.startMs, 'golden'],
-    ['Sunset', light.sunsetMs, 'label'],
-  ] as const;
 
   return (
     <DetailSection
@@ -48,7 +42,7 @@ export function LightSection({ assignment }: { assignment: Assignment }): ReactE
         </AppText>
       </View>
       <View className="flex-row flex-wrap gap-y-2 rounded-2xl bg-surface py-2.5">
-        {times.map(([label, epochMs, color]) => (
+        {listLabelledTimes(light).map(({ label, epochMs, isGolden }) => (
           <View
             accessible
             key={label}
@@ -57,7 +51,7 @@ export function LightSection({ assignment }: { assignment: Assignment }): ReactE
             <AppText variant="caption" color="secondary">
               {label}
             </AppText>
-            <TimeText minuteOfDay={getMinuteOfDay(epochMs)} color={color} />
+            <TimeText minuteOfDay={getMinuteOfDay(epochMs)} color={isGolden ? 'golden' : 'label'} />
           </View>
         ))}
       </View>

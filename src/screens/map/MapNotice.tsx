@@ -1,4 +1,4 @@
-import { useAtom, useAtomValue, useSetAtom } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,8 +7,9 @@ import { filtersAtom } from '@/atoms/filterAtoms';
 import { isOnlineAtom, refreshStatusAtom } from '@/atoms/permitAtoms';
 import { toastAtom } from '@/atoms/toastAtoms';
 import { Notice } from '@/components/feedback/Notice';
+import { useClearFilters } from '@/hooks/useClearFilters';
 import { useRuntime } from '@/hooks/useRuntime';
-import { hasActiveFilter, NO_FILTERS } from '@/lib/filters/filterSet';
+import { hasActiveFilter } from '@/lib/filters/filterSet';
 import type { DayMapContent } from '@/lib/geo/mapPins';
 import { formatCount } from '@/utils/formatCount';
 
@@ -18,7 +19,8 @@ export function MapNotice({ content }: { content: DayMapContent }): ReactElement
   const summary = useAtomValue(daySummaryAtom);
   const isOnline = useAtomValue(isOnlineAtom);
   const { hasFailed, isRefreshing } = useAtomValue(refreshStatusAtom);
-  const [filters, setFilters] = useAtom(filtersAtom);
+  const filters = useAtomValue(filtersAtom);
+  const handleClearFilters = useClearFilters();
   const showToast = useSetAtom(toastAtom);
 
   const { pins, unmapped, pendingCount } = content;
@@ -53,7 +55,7 @@ export function MapNotice({ content }: { content: DayMapContent }): ReactElement
       return {
         icon: 'filter-off-outline',
         title: 'No permitted events match these filters.',
-        action: { label: 'Clear', onPress: () => setFilters(NO_FILTERS) },
+        action: { label: 'Clear', onPress: handleClearFilters },
       };
     }
     return {

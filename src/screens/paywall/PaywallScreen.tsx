@@ -8,6 +8,7 @@ import { CategoryIllustration } from '@/components/illustrations/CategoryIllustr
 import { NotificationPreview } from '@/components/previews/NotificationPreview';
 import { HeroPage } from '@/components/surfaces/HeroPage';
 import { AppText } from '@/components/text/AppText';
+import { useHeaderInset } from '@/hooks/useHeaderInset';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/layout';
@@ -23,6 +24,7 @@ export function PaywallScreen(): ReactElement {
   const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
   const { top } = useSafeAreaInsets();
+  const headerInset = useHeaderInset();
 
   useCloseWhenPro();
 
@@ -73,7 +75,7 @@ export function PaywallScreen(): ReactElement {
           <BenefitTiles />
         </View>
       </HeroPage>
-      <View className="absolute left-4" style={{ top: top + 10 }}>
+      <View className="absolute left-4" style={{ top: headerInset }}>
         <RoundButton icon="close" accessibilityLabel="Close" onPress={navigation.goBack} />
       </View>
     </View>

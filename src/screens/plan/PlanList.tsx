@@ -47,7 +47,7 @@ export function PlanList({ entries, isEditing }: PlanListProps): ReactElement {
             label={formatCount(item.count, 'past assignment')}
             description="Kept with their notes"
             isExpanded={isPastExpanded}
-            onPress={() => setIsPastExpanded(!isPastExpanded)}
+            onChange={setIsPastExpanded}
           />
         );
     }

@@ -1,29 +1,26 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
+import type { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AssignmentRow } from '@/components/assignments/AssignmentRow';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { DateHeading } from '@/components/headers/DateHeading';
+import { ProgressiveList } from '@/components/lists/ProgressiveList';
 import { AppText } from '@/components/text/AppText';
 import { useOpenAssignment } from '@/hooks/useOpenAssignment';
 import type { Assignment } from '@/lib/permits/assignment';
-import { searchAssignments, type SearchEntry } from '@/lib/search/searchAssignments';
-import { GUTTER, LIST_DRAW_DISTANCE } from '@/lib/theme/layout';
+import { searchAssignments } from '@/lib/search/searchAssignments';
+import { GUTTER } from '@/lib/theme/layout';
 import { formatCount } from '@/utils/formatCount';
 
-type SearchResultsProps = { entries: SearchEntry[]; query: string };
+import { EmptyResults } from './EmptyResults';
+import { useSearchIndex } from './useSearchIndex';
 
-export const SearchResults = memo(function SearchResults({
-  entries,
-  query,
-}: SearchResultsProps): ReactElement {
+export function SearchResults({ query }: { query: string }): ReactElement {
+  const { entries, isComplete } = useSearchIndex();
   const insets = useSafeAreaInsets();
   const handleOpenAssignment = useOpenAssignment();
-  const listRef = useRef<FlashListRef<Assignment>>(null);
-  const matches = useMemo(() => searchAssignments(entries, query), [entries, query]);
-
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  const listRef = useRef<FlatList<Assignment>>(null);
+  const matches = searchAssignments(entries, query);
 
   function renderItem({ item, index }: { item: Assignment; index: number }): ReactElement {
     const previous = matches[index - 1];
@@ -42,25 +39,17 @@ export const SearchResults = memo(function SearchResults({
   }
 
   return (
-    <FlashList
+    <ProgressiveList
       ref={listRef}
       role="region"
       aria-label={`Results for ${query}`}
       data={matches}
       renderItem={renderItem}
-      keyExtractor={(assignment) => assignment.id}
-      ListEmptyComponent={
-        <EmptyState
-          icon="magnify-close"
-          title={`Nothing this week for “${query.trim()}”`}
-          message="Try fewer words, a street or a park. Only events with a city permit appear."
-        />
-      }
+      contentKey={query}
+      ListEmptyComponent={<EmptyResults query={query} isIndexComplete={isComplete} />}
       contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}
-      drawDistance={LIST_DRAW_DISTANCE}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     />
   );
-});
+}

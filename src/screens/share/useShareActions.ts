@@ -22,7 +22,6 @@ export function useShareActions(): ShareActions {
   const [hasInstagram, setHasInstagram] = useState(false);
   const [target, setTarget] = useState<ShareTarget>('sheet');
   const [failure, setFailure] = useState<ShareFailure | null>(null);
-  const { run: handleShare, isRunning } = useSingleAction(shareCard);
 
   useEffect(() => {
     sharing.canOpenInstagram().then(setHasInstagram, () => setHasInstagram(false));
@@ -42,13 +41,14 @@ export function useShareActions(): ShareActions {
     setFailure(null);
     try {
       const fileUri = await sharing.captureCard(cardRef);
-      await (nextTarget === 'instagram'
-        ? shareToInstagram(fileUri)
-        : sharing.openShareSheet(fileUri));
+      if (nextTarget === 'instagram') await shareToInstagram(fileUri);
+      else await sharing.openShareSheet(fileUri);
     } catch {
       setFailure('error');
     }
   }
+
+  const { run: handleShare, isRunning } = useSingleAction(shareCard);
 
   return { cardRef, hasInstagram, activeTarget: isRunning ? target : null, failure, handleShare };
 }

@@ -1,13 +1,13 @@
-import { useAtom, useAtomValue, useSetAtom } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { weekDatesAtom } from '@/atoms/clockAtoms';
-import { daySummaryAtom, selectedDateAtom } from '@/atoms/dayAtoms';
+import { daySummaryAtom, selectedDateAtom, weekDaysAtom } from '@/atoms/dayAtoms';
 import { filtersAtom } from '@/atoms/filterAtoms';
-import { isOnlineAtom, permitManifestAtom, refreshStatusAtom } from '@/atoms/permitAtoms';
+import { isOnlineAtom, refreshStatusAtom } from '@/atoms/permitAtoms';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { useClearFilters } from '@/hooks/useClearFilters';
 import { useRuntime } from '@/hooks/useRuntime';
-import { hasActiveFilter, NO_FILTERS } from '@/lib/filters/filterSet';
+import { hasActiveFilter } from '@/lib/filters/filterSet';
 import { formatDate } from '@/lib/time/formatDate';
 
 import { SkeletonRows } from './SkeletonRows';
@@ -16,11 +16,11 @@ import { SkeletonRows } from './SkeletonRows';
 export function EmptyDay(): ReactElement {
   const { tasks } = useRuntime();
   const summary = useAtomValue(daySummaryAtom);
-  const manifest = useAtomValue(permitManifestAtom);
-  const dates = useAtomValue(weekDatesAtom);
+  const days = useAtomValue(weekDaysAtom);
   const isOnline = useAtomValue(isOnlineAtom);
   const { hasFailed, isRefreshing } = useAtomValue(refreshStatusAtom);
-  const [filters, setFilters] = useAtom(filtersAtom);
+  const filters = useAtomValue(filtersAtom);
+  const handleClearFilters = useClearFilters();
   const selectDate = useSetAtom(selectedDateAtom);
 
   if (!summary && isOnline && !hasFailed) return <SkeletonRows />;
@@ -45,24 +45,23 @@ export function EmptyDay(): ReactElement {
       <EmptyState
         icon="filter-off-outline"
         title="No permitted events match these filters."
-        action={{ label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) }}
+        action={{ label: 'Clear filters', onPress: handleClearFilters }}
       />
     );
   }
 
-  const getTopScore = (date: string): number => manifest?.days[date]?.topScore ?? 0;
-  const bestDate = dates.reduce((best, date) =>
-    getTopScore(date) > getTopScore(best) ? date : best,
-  );
+  const topScore = Math.max(...days.map((day) => day.topScore ?? 0));
+  const bestDay = days.find((day) => day.topScore === topScore);
   return (
     <EmptyState
       icon="weather-sunny"
       title="A quiet day"
       message="The city has permitted nothing worth a trip. The light is still yours."
       action={
-        getTopScore(bestDate) > 0
-          ? { label: `See ${formatDate(bestDate, 'cccc')}`, onPress: () => selectDate(bestDate) }
-          : undefined
+        bestDay && {
+          label: `See ${formatDate(bestDay.date, 'cccc')}`,
+          onPress: () => selectDate(bestDay.date),
+        }
       }
     />
   );

@@ -1,4 +1,4 @@
-import { useAtom, useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,14 +7,16 @@ import { originAtom } from '@/atoms/locationAtoms';
 import { LinkButton } from '@/components/buttons/LinkButton';
 import { SetLocationLink } from '@/components/location/SetLocationLink';
 import { AppText } from '@/components/text/AppText';
-import { hasActiveFilter, NO_FILTERS } from '@/lib/filters/filterSet';
+import { useClearFilters } from '@/hooks/useClearFilters';
+import { hasActiveFilter } from '@/lib/filters/filterSet';
 import { formatCount } from '@/utils/formatCount';
 
 type ListSummaryProps = { matchCount: number; totalCount: number };
 
 /** The line above the rows. It takes no space unless filters are on or distances are unknown. */
 export function ListSummary({ matchCount, totalCount }: ListSummaryProps): ReactElement {
-  const [filters, setFilters] = useAtom(filtersAtom);
+  const filters = useAtomValue(filtersAtom);
+  const handleClearFilters = useClearFilters();
   const origin = useAtomValue(originAtom);
 
   const isFiltered = hasActiveFilter(filters);
@@ -26,7 +28,7 @@ export function ListSummary({ matchCount, totalCount }: ListSummaryProps): React
           {isFiltered ? `${matchCount} of ${totalCount}` : formatCount(totalCount, 'assignment')}
         </AppText>
       )}
-      {isFiltered && <LinkButton label="Clear filters" onPress={() => setFilters(NO_FILTERS)} />}
+      {isFiltered && <LinkButton label="Clear filters" onPress={handleClearFilters} />}
       <SetLocationLink />
     </View>
   );

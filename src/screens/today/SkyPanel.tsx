@@ -9,7 +9,7 @@ import { AppText } from '@/components/text/AppText';
 import { TimeText } from '@/components/text/TimeText';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { describeDaylight } from '@/lib/light/describeDaylight';
-import { computeLightTimes } from '@/lib/light/lightTimes';
+import { computeLightTimes, listLabelledTimes } from '@/lib/light/lightTimes';
 import { formatTime } from '@/lib/time/formatTime';
 import { getMinuteOfDay } from '@/lib/time/newYorkTime';
 
@@ -25,13 +25,8 @@ export function SkyPanel(): ReactElement {
   const light = useMemo(() => computeLightTimes(date), [date]);
 
   const summary = describeDaylight(light, nowMs);
-  const columns = [
-    { label: 'Sunrise', epochMs: light.sunriseMs, color: 'on-sky' },
-    { label: 'Golden until', epochMs: light.morningGolden.endMs, color: 'golden-on-sky' },
-    { label: 'Golden from', epochMs: light.eveningGolden.startMs, color: 'golden-on-sky' },
-    { label: 'Sunset', epochMs: light.sunsetMs, color: 'on-sky' },
-  ] as const;
-  const spokenTimes = columns.map(
+  const times = listLabelledTimes(light);
+  const spokenTimes = times.map(
     ({ label, epochMs }) => `${label} ${formatTime(epochMs, is24Hour)}`,
   );
 
@@ -50,9 +45,13 @@ export function SkyPanel(): ReactElement {
         {summary}
       </AppText>
       <View className="flex-row flex-wrap gap-y-2">
-        {columns.map(({ label, epochMs, color }) => (
+        {times.map(({ label, epochMs, isGolden }) => (
           <View key={label} className={`items-center ${isLargeText ? 'w-1/2' : 'w-1/4'}`}>
-            <TimeText minuteOfDay={getMinuteOfDay(epochMs)} variant="heading" color={color} />
+            <TimeText
+              minuteOfDay={getMinuteOfDay(epochMs)}
+              variant="heading"
+              color={isGolden ? 'golden-on-sky' : 'on-sky'}
+            />
             <AppText variant="caption" color="on-sky">
               {label}
             </AppText>

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { daySummaryAtom, filteredAssignmentsAtom, selectedDateAtom } from '@/atoms/dayAtoms';
 import { filtersAtom } from '@/atoms/filterAtoms';
@@ -8,17 +8,14 @@ import { filterAssignments, hasActiveFilter } from '@/lib/filters/filterSet';
 import type { Assignment } from '@/lib/permits/assignment';
 import type { IsoDate } from '@/lib/time/isoDate';
 
+/** An assignment is its own item, so that its row renders again only when it changes. */
 export type DayItem =
-  | { type: 'assignment'; key: string; assignment: Assignment }
-  | { type: 'empty'; key: string }
-  | { type: 'routineToggle'; key: string; count: number; isExpanded: boolean };
+  Assignment | { type: 'empty' } | { type: 'routineToggle'; count: number; isExpanded: boolean };
 
-function createAssignmentItem(assignment: Assignment): DayItem {
-  return { type: 'assignment', key: assignment.id, assignment };
-}
+type DayItems = { items: DayItem[]; handleRoutineToggle: (isExpanded: boolean) => void };
 
 /** The selected day's list: its assignments or an empty state, then the routine group. */
-export function useDayItems(): { items: DayItem[]; handleRoutineToggle: () => void } {
+export function useDayItems(): DayItems {
   const date = useAtomValue(selectedDateAtom);
   const summary = useAtomValue(daySummaryAtom);
   const listed = useAtomValue(filteredAssignmentsAtom);
@@ -27,22 +24,17 @@ export function useDayItems(): { items: DayItem[]; handleRoutineToggle: () => vo
   const [expandedDate, setExpandedDate] = useState<IsoDate | null>(null);
 
   const isExpanded = expandedDate === date;
+  // A day has up to 2,000 routine permits, so they are decoded only to be shown or filtered.
+  const isDecoded = isExpanded || hasActiveFilter(filters);
+  const routine = isDecoded ? filterAssignments(permitReader.readRoutine(date), filters) : [];
+  const count = isDecoded ? routine.length : (summary?.routineCount ?? 0);
 
-  const items = useMemo((): DayItem[] => {
-    // A day has up to 2,000 routine permits, so they are decoded only to be shown or filtered.
-    const isDecoded = isExpanded || hasActiveFilter(filters);
-    const routine = isDecoded ? filterAssignments(permitReader.readRoutine(date), filters) : [];
-    const count = isDecoded ? routine.length : (summary?.routineCount ?? 0);
-    return [
-      ...(listed.length > 0
-        ? listed.map(createAssignmentItem)
-        : [{ type: 'empty', key: 'empty' } as const]),
-      ...(count > 0
-        ? [{ type: 'routineToggle', key: 'routineToggle', count, isExpanded } as const]
-        : []),
-      ...(isExpanded ? routine.map(createAssignmentItem) : []),
-    ];
-  }, [date, summary, listed, filters, isExpanded, permitReader]);
-
-  return { items, handleRoutineToggle: () => setExpandedDate(isExpanded ? null : date) };
+  return {
+    items: [
+      ...(listed.length > 0 ? listed : [{ type: 'empty' } as const]),
+      ...(count > 0 ? [{ type: 'routineToggle', count, isExpanded } as const] : []),
+      ...(isExpanded ? routine : []),
+    ],
+    handleRoutineToggle: (isNowExpanded) => setExpandedDate(isNowExpanded ? date : null),
+  };
 }

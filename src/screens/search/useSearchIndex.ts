@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import { weekDatesAtom } from '@/atoms/clockAtoms';
 import { permitReaderAtom } from '@/atoms/permitAtoms';
@@ -7,6 +7,8 @@ import type { Assignment } from '@/lib/permits/assignment';
 import { createSearchIndexer, type SearchEntry } from '@/lib/search/searchAssignments';
 import type { IsoDate } from '@/lib/time/isoDate';
 import { createTimeSlicer } from '@/utils/timeSlicer';
+
+type SearchIndex = { entries: SearchEntry[]; isComplete: boolean };
 
 /** Works in time slices, so that the screen's transition and typing stay responsive. */
 async function indexDays(
@@ -23,18 +25,23 @@ async function indexDays(
   return days.flat();
 }
 
-/** The week's search entries, listed assignments before routine ones; null while they are built. */
-export function useSearchEntries(): SearchEntry[] | null {
+/** The week's search entries. The listed assignments come first, and are ready first. */
+export function useSearchIndex(): SearchIndex {
   const dates = useAtomValue(weekDatesAtom);
   const permitReader = useAtomValue(permitReaderAtom);
-  const [entries, setEntries] = useState<SearchEntry[] | null>(null);
+  const [index, setIndex] = useState<SearchIndex>({ entries: [], isComplete: false });
 
   useEffect(() => {
     let isCurrent = true;
     async function indexWeek(): Promise<void> {
       const listed = await indexDays(dates, permitReader.readListed);
+      // After a refresh, the previous complete index stays until the new one is complete.
+      if (isCurrent)
+        setIndex((previous) =>
+          previous.isComplete ? previous : { entries: listed, isComplete: false },
+        );
       const routine = await indexDays(dates, permitReader.readRoutine);
-      if (isCurrent) setEntries([...listed, ...routine]);
+      if (isCurrent) setIndex({ entries: [...listed, ...routine], isComplete: true });
     }
     void indexWeek();
     return () => {
@@ -42,5 +49,5 @@ export function useSearchEntries(): SearchEntry[] | null {
     };
   }, [dates, permitReader]);
 
-  return entries;
+  return useDeferredValue(index);
 }

@@ -1,0 +1,53 @@
+import { useAtom, useAtomValue } from 'jotai';
+import { type ReactElement, startTransition, useOptimistic } from 'react';
+
+import { listedAssignmentsAtom } from '@/atoms/dayAtoms';
+import { filtersAtom } from '@/atoms/filterAtoms';
+import { FormGroup } from '@/components/forms/FormGroup';
+import { OptionRow } from '@/components/forms/OptionRow';
+import { filterAssignments, type FilterSet, NO_FILTERS } from '@/lib/filters/filterSet';
+
+import type { FilterFacet } from './filterFacets';
+
+/** Each option shows how many of the day's assignments it matches under the other facets. */
+export function FilterOptions({ facet }: { facet: FilterFacet }): ReactElement {
+  const assignments = useAtomValue(listedAssignmentsAtom);
+  const [appliedFilters, setAppliedFilters] = useAtom(filtersAtom);
+  const [filters, setFilters] = useOptimistic(appliedFilters);
+
+  const filtersWithoutFacet = { ...filters, [facet.key]: NO_FILTERS[facet.key] };
+
+  // The check mark moves first, as the list behind takes longer than a frame to render.
+  function handleChange(newFilters: FilterSet): void {
+    startTransition(() => {
+      setFilters(newFilters);
+      setAppliedFilters(newFilters);
+    });
+  }
+
+  return (
+    <FormGroup>
+      {facet.role === 'checkbox' && (
+        <OptionRow
+          role="checkbox"
+          label="All"
+          icon={facet.options[0]?.icon && facet.icon}
+          value={String(filterAssignments(assignments, filtersWithoutFacet).length)}
+          isChecked={facet.listSelectedLabels(filters).length === 0}
+          onPress={() => handleChange(filtersWithoutFacet)}
+        />
+      )}
+      {facet.options.map(({ label, icon, isSelected, toggle }) => (
+        <OptionRow
+          key={label}
+          role={facet.role}
+          label={label}
+          icon={icon}
+          value={String(filterAssignments(assignments, toggle(filtersWithoutFacet)).length)}
+          isChecked={isSelected(filters)}
+          onPress={() => handleChange(toggle(filters))}
+        />
+      ))}
+    </FormGroup>
+  );
+}

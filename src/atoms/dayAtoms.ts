@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 
 import { filterAssignments } from '@/lib/filters/filterSet';
-import { omitEndedOvernight } from '@/lib/permits/eventTiming';
+import { omitEndedOvernightEvents } from '@/lib/permits/eventTiming';
 import type { IsoDate } from '@/lib/time/isoDate';
 
 import { nowMsAtom, todayAtom, weekDatesAtom } from './clockAtoms';
@@ -21,7 +21,7 @@ const storedAssignmentsAtom = atom((get) =>
 );
 
 export const listedAssignmentsAtom = atom((get) =>
-  omitEndedOvernight(get(storedAssignmentsAtom), get(nowMsAtom)),
+  omitEndedOvernightEvents(get(storedAssignmentsAtom), get(nowMsAtom)),
 );
 
 /** Undefined when the cache does not cover the selected day, or its list cannot be read. */
@@ -33,7 +33,7 @@ export const daySummaryAtom = atom((get) => {
 });
 
 const todayTopScoreAtom = atom((get) => {
-  const [first] = omitEndedOvernight(
+  const [first] = omitEndedOvernightEvents(
     get(permitReaderAtom).readListed(get(todayAtom)),
     get(nowMsAtom),
   );

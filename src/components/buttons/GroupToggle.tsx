@@ -1,8 +1,9 @@
-import { type ReactElement, startTransition, useOptimistic } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/icons/Icon';
 import { AppText } from '@/components/text/AppText';
+import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 
 import { Touchable } from './Touchable';
 
@@ -20,21 +21,13 @@ export function GroupToggle({
   isExpanded,
   onChange,
 }: GroupToggleProps): ReactElement {
-  const [isShownExpanded, setIsShownExpanded] = useOptimistic(isExpanded);
-
-  // The chevron turns first, as the group's rows take longer than a frame to render.
-  function handlePress(): void {
-    startTransition(() => {
-      setIsShownExpanded(!isShownExpanded);
-      onChange(!isShownExpanded);
-    });
-  }
+  const [isShownExpanded, handleChange] = useOptimisticValue(isExpanded, onChange);
 
   return (
     <Touchable
       accessibilityLabel={`${label}. ${description}`}
       aria-expanded={isShownExpanded}
-      onPress={handlePress}
+      onPress={() => handleChange(!isShownExpanded)}
       className="mx-4 mb-1 mt-4 flex-row items-center gap-3 rounded-2xl bg-surface px-4 py-3"
     >
       <View className="flex-1">

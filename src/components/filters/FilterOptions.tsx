@@ -1,11 +1,12 @@
 import { useAtom, useAtomValue } from 'jotai';
-import { type ReactElement, startTransition, useOptimistic } from 'react';
+import type { ReactElement } from 'react';
 
 import { listedAssignmentsAtom } from '@/atoms/dayAtoms';
 import { filtersAtom } from '@/atoms/filterAtoms';
 import { FormGroup } from '@/components/forms/FormGroup';
 import { OptionRow } from '@/components/forms/OptionRow';
-import { filterAssignments, type FilterSet, NO_FILTERS } from '@/lib/filters/filterSet';
+import { useOptimisticValue } from '@/hooks/useOptimisticValue';
+import { filterAssignments, NO_FILTERS } from '@/lib/filters/filterSet';
 
 import type { FilterFacet } from './filterFacets';
 
@@ -13,17 +14,9 @@ import type { FilterFacet } from './filterFacets';
 export function FilterOptions({ facet }: { facet: FilterFacet }): ReactElement {
   const assignments = useAtomValue(listedAssignmentsAtom);
   const [appliedFilters, setAppliedFilters] = useAtom(filtersAtom);
-  const [filters, setFilters] = useOptimistic(appliedFilters);
+  const [filters, handleChange] = useOptimisticValue(appliedFilters, setAppliedFilters);
 
   const filtersWithoutFacet = { ...filters, [facet.key]: NO_FILTERS[facet.key] };
-
-  // The check mark moves first, as the list behind takes longer than a frame to render.
-  function handleChange(newFilters: FilterSet): void {
-    startTransition(() => {
-      setFilters(newFilters);
-      setAppliedFilters(newFilters);
-    });
-  }
 
   return (
     <FormGroup>

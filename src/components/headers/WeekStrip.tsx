@@ -1,9 +1,9 @@
 import { useAtom, useAtomValue } from 'jotai';
-import { type ReactElement, startTransition, useOptimistic } from 'react';
+import type { ReactElement } from 'react';
 
 import { selectedDateAtom, weekDaysAtom } from '@/atoms/dayAtoms';
 import { TranslucentSurface } from '@/components/surfaces/TranslucentSurface';
-import type { IsoDate } from '@/lib/time/isoDate';
+import { useOptimisticValue } from '@/hooks/useOptimisticValue';
 
 import { WeekStripDay } from './WeekStripDay';
 
@@ -11,15 +11,7 @@ import { WeekStripDay } from './WeekStripDay';
 export function WeekStrip(): ReactElement {
   const days = useAtomValue(weekDaysAtom);
   const [selectedDate, setSelectedDate] = useAtom(selectedDateAtom);
-  const [highlightedDate, setHighlightedDate] = useOptimistic(selectedDate);
-
-  // The highlight moves first, as the day's content takes longer than a frame to render.
-  function handleSelect(date: IsoDate): void {
-    startTransition(() => {
-      setHighlightedDate(date);
-      setSelectedDate(date);
-    });
-  }
+  const [highlightedDate, handleSelect] = useOptimisticValue(selectedDate, setSelectedDate);
 
   return (
     <TranslucentSurface

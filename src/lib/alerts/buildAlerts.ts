@@ -2,7 +2,7 @@ import { type Entitlement, isProAt } from '@/lib/entitlement/entitlement';
 import { computeDistanceKm } from '@/lib/geo/distance';
 import { type Geocode, getGeocodedPoint, type LocationKey } from '@/lib/geo/geocode';
 import type { Assignment } from '@/lib/permits/assignment';
-import { omitEndedOvernight } from '@/lib/permits/eventTiming';
+import { omitEndedOvernightEvents } from '@/lib/permits/eventTiming';
 import { findCurrentAssignment, type PermitReader } from '@/lib/plan/currentAssignment';
 import type { PlanItem } from '@/lib/plan/planItem';
 import { BAND_MIN_SCORES } from '@/lib/scoring/impactBand';
@@ -40,7 +40,7 @@ function identifyAlert(
 
 function buildBrief(date: IsoDate, { permits, settings, is24Hour }: AlertInputs): Alert | null {
   const fireAtMs = getEpochMs(date, settings.briefMinuteOfDay);
-  const assignments = omitEndedOvernight(permits.readListed(date), fireAtMs);
+  const assignments = omitEndedOvernightEvents(permits.readListed(date), fireAtMs);
   if (assignments.length === 0) return null;
   return {
     kind: 'brief',

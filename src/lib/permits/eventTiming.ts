@@ -25,7 +25,7 @@ export function getEventPhase(
  * An event from the night before is on its last date's list only until it ends. Returns
  * `assignments` itself when none has ended.
  */
-export function omitEndedOvernight(assignments: Assignment[], nowMs: number): Assignment[] {
+export function omitEndedOvernightEvents(assignments: Assignment[], nowMs: number): Assignment[] {
   const currentAssignments = assignments.filter(
     ({ date, startMs, endMs }) =>
       endMs === null ||

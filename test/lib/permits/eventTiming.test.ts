@@ -1,4 +1,8 @@
-import { formatEventTimes, getEventPhase, omitEndedOvernight } from '@/lib/permits/eventTiming';
+import {
+  formatEventTimes,
+  getEventPhase,
+  omitEndedOvernightEvents,
+} from '@/lib/permits/eventTiming';
 
 import { buildAssignment } from '../../fakes/buildAssignment';
 
@@ -44,7 +48,7 @@ test.each([
   ['13T00:00', '13T02:00', '13T06:00', 1],
 ])('an event from %s to %s, at %s, leaves %i on the 13th', (start, end, now, expectedCount) => {
   const assignments = [buildAssignment(buildTimes(start, end))];
-  expect(omitEndedOvernight(assignments, buildTimes(now, null).startMs)).toHaveLength(
+  expect(omitEndedOvernightEvents(assignments, buildTimes(now, null).startMs)).toHaveLength(
     expectedCount,
   );
 });
